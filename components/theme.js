@@ -1,0 +1,95 @@
+// Every colour and type size of the app. Tailwind, Skia and SVG all read them from here.
+
+/** Interface colours. Each is also a Tailwind colour: `bg-card`, `text-muted`, `border-hairline`. */
+export const colors = {
+  accent: '#10b981',
+  accentTint: 'rgba(16,185,129,0.16)',
+  // Darker than the accent, so that white text on it keeps a contrast of 4.5.
+  filled: '#047857',
+  sun: '#fbbf24',
+  sunTint: 'rgba(251,191,36,0.14)',
+  sunrise: '#fb923c',
+  sunset: '#f43f5e',
+  shade: '#a5b4fc',
+  danger: '#dc2626',
+  error: '#f87171',
+
+  dock: '#09090b',
+  dockClear: 'rgba(9,9,11,0)',
+  card: '#18181b',
+  page: '#27272a',
+  control: '#3f3f46',
+  outline: '#52525b',
+
+  white: '#ffffff',
+  soft: '#d4d4d8',
+  muted: '#a1a1aa',
+  ink: '#09090b',
+
+  // Anything lighter is unreadable over a light map.
+  floating: 'rgba(0,0,0,0.85)',
+  backdrop: 'rgba(0,0,0,0.7)',
+  dashed: 'rgba(255,255,255,0.16)',
+  hairline: 'rgba(255,255,255,0.12)',
+  separator: 'rgba(255,255,255,0.08)',
+}
+
+/** The timeline's colour for each band of solar elevation. */
+export const bandColors = {
+  night: '#1e293b',
+  civilTwilight: '#6366f1',
+  golden: '#fb923c',
+  day: '#fde68a',
+}
+
+/** The gloss laid over the timeline's bands, top to bottom. */
+export const timelineGloss = ['rgba(255,255,255,0.14)', 'rgba(0,0,0,0.1)']
+
+/** Sun and shade at one spot, in the timeline's strip and the report's charts. */
+export const spotColors = { sun: '#f59e0b', shade: '#475569', night: '#0f172a' }
+
+/** The World Health Organization's UV bands, each with a text colour that reads on it. */
+export const uvColors = {
+  low: { fill: '#4ade80', text: colors.ink },
+  moderate: { fill: '#facc15', text: colors.ink },
+  high: { fill: '#fb923c', text: colors.ink },
+  veryHigh: { fill: '#dc2626', text: colors.white },
+  extreme: { fill: '#7c3aed', text: colors.white },
+}
+
+/** What is drawn on the map. */
+export const mapColors = {
+  blank: '#e8eaed',
+  shadow: '#172554',
+  night: 'rgba(15,23,42,0.6)',
+  roof: '#fafaf9',
+  roofEdge: '#a8a29e',
+  wallLit: '#fdecc8',
+  wallShaded: '#8f9bb8',
+  tree: '#7cbf72',
+  treeEdge: '#3f7d46',
+  drawing: colors.accent,
+  drawingEdge: colors.filled,
+  erased: colors.danger,
+  highlight: '#f97316',
+  hatch: '#71717a',
+}
+
+export const shadowOpacity = { map: 0.4, satellite: 0.55 }
+
+/** No sun to most sun. Lightness rises all the way, so it reads without colour vision. */
+export const heatRamp = ['#2e1065', '#7e22a8', '#cc4778', '#f89540', '#fde725']
+
+/** Type sizes in points. Each is also a Tailwind size: `text-row`. */
+export const fontSizesPt = {
+  caption: 11,
+  body: 12,
+  row: 14,
+  heading: 15,
+  readout: 18,
+  clock: 22,
+  title: 24,
+}
+
+/** The smallest side of anything that can be tapped. */
+export const TOUCH_TARGET_PT = 44

@@ -1,0 +1,30 @@
+// Angles in degrees. These are worklets, so that gesture arithmetic can use them too.
+
+export function toRadians(angleDeg) {
+  'worklet'
+  return (angleDeg * Math.PI) / 180
+}
+
+export function toDegrees(angleRad) {
+  'worklet'
+  return (angleRad * 180) / Math.PI
+}
+
+/** The same direction, from 0 up to 360. */
+export function wrapBearing(angleDeg) {
+  'worklet'
+  return ((angleDeg % 360) + 360) % 360
+}
+
+/** The same longitude, or difference of two angles, from −180 to 180. */
+export function wrapLongitude(angleDeg) {
+  'worklet'
+  return Math.abs(angleDeg) <= 180 ? angleDeg : wrapBearing(angleDeg + 180) - 180
+}
+
+const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw']
+
+/** The nearest of the eight compass points: 'n', 'ne', … 'nw'. */
+export function compassPointOf(bearingDeg) {
+  return COMPASS_POINTS[Math.round(wrapBearing(bearingDeg) / 45) % COMPASS_POINTS.length]
+}
