@@ -1,0 +1,24 @@
+import { toMetres } from './Length'
+
+export const MAX_HEIGHT_M = 500
+
+// Some keypads offer only a comma, so both marks start the decimals.
+const DECIMAL_NUMBER = /^-?(\d+[.,]?\d*|[.,]\d+)$/
+// "1,200" is 1200 to one reader and 1.2 to another, so it is refused instead of guessed at.
+const THREE_DECIMALS = /[.,]\d{3}/
+
+/**
+ * Reads a height typed in the user's units. A blank is never 0, because 0 erases.
+ * @returns `{status: 'ok', heightM}`, or the status 'blank', 'notANumber', 'tooManyDecimals' or
+ *   'outOfRange'
+ */
+export function parseHeight(text, units) {
+  const typed = text.trim()
+  if (typed === '') return { status: 'blank' }
+  if (!DECIMAL_NUMBER.test(typed)) return { status: 'notANumber' }
+  if (THREE_DECIMALS.test(typed)) return { status: 'tooManyDecimals' }
+
+  const heightM = toMetres(Number(typed.replace(',', '.')), units)
+  if (typed.startsWith('-') || heightM > MAX_HEIGHT_M) return { status: 'outOfRange' }
+  return { status: 'ok', heightM }
+}
