@@ -1,0 +1,40 @@
+// Missing data must never read as sunshine, so a point counts as known only when something that we
+// know of stands near it.
+
+import { polygonContains } from '../geo/Rings'
+import { boundsAround, gapBetweenM } from './Bounds'
+
+const COVERAGE_RADIUS_M = 200
+
+function hasWallWithin(ring, { x, y }, radiusM) {
+  for (let to = 0, from = ring.length - 2; to < ring.length; from = to, to += 2) {
+    const wallX = ring[to] - ring[from]
+    const wallY = ring[to + 1] - ring[from + 1]
+    const offsetX = x - ring[from]
+    const offsetY = y - ring[from + 1]
+    const shareAlongWall = (offsetX * wallX + offsetY * wallY) / (wallX * wallX + wallY * wallY)
+    const share = Math.min(1, Math.max(0, shareAlongWall))
+    if (Math.hypot(offsetX - share * wallX, offsetY - share * wallY) <= radiusM) return true
+  }
+  return false
+}
+
+function hasPrismWithin(groups, local, radiusM) {
+  const spot = boundsAround(local, 0)
+  const isBoxNear = (box) => gapBetweenM(box, spot) <= radiusM
+  const isPrismNear = (prism) =>
+    isBoxNear(prism) &&
+    (prism.rings.some((ring) => hasWallWithin(ring, local, radiusM)) ||
+      polygonContains(prism.rings, local.x, local.y))
+  return groups.some((group) => isBoxNear(group) && group.prisms.some(isPrismNear))
+}
+
+/**
+ * 'data' when a mapped building or tree stands within 200 m of the point, even an erased one,
+ * 'drawings' when only one of the user's structures does, and otherwise 'none'.
+ */
+export function coverageAt(scene, point) {
+  const local = scene.frame.toLocal(point)
+  if (hasPrismWithin(scene.mappedGroups, local, COVERAGE_RADIUS_M)) return 'data'
+  return hasPrismWithin(scene.groups, local, COVERAGE_RADIUS_M) ? 'drawings' : 'none'
+}

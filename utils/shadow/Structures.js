@@ -1,0 +1,91 @@
+// What the user's structures do to a scene. A drawing adds a prism, an eraser (a drawing of height
+// 0) removes mapped casters, and a correction gives one mapped building another height.
+
+import { distanceBetweenM } from '../geo/Distance'
+import { centroidOf, polygonContains } from '../geo/Rings'
+import { boundsOverlap } from './Bounds'
+import { toPrism } from './Prism'
+import { groupOf, prismsIn } from './Scene'
+
+// Well beyond any scene. The far side of the Earth would otherwise project onto the near side.
+const NEARBY_M = 100000
+
+function prismOfStructure({ id, vertices, heightM, label }, frame) {
+  const footprint = [[...vertices, vertices[0]].map(({ lat, lon }) => [lon, lat])]
+  const caster = { id, footprint, heightM, source: 'structure', heightFrom: 'measured', label }
+  return toPrism(caster, frame)
+}
+
+/** The middle of the widest stretch that lies inside the polygon on the east–west line at `y`. */
+function innerPointAt(rings, y) {
+  const crossings = []
+  for (const ring of rings) {
+    for (let to = 0, from = ring.length - 2; to < ring.length; from = to, to += 2) {
+      if (ring[from + 1] > y === ring[to + 1] > y) continue
+      const share = (y - ring[from + 1]) / (ring[to + 1] - ring[from + 1])
+      crossings.push(ring[from] + share * (ring[to] - ring[from]))
+    }
+  }
+  crossings.sort((a, b) => a - b)
+  let widest = 0
+  for (let at = 2; at < crossings.length; at += 2) {
+    if (crossings[at + 1] - crossings[at] > crossings[widest + 1] - crossings[widest]) widest = at
+  }
+  return { x: (crossings[widest] + crossings[widest + 1]) / 2, y }
+}
+
+/** A U-shaped building's centroid lies outside its walls, so a point inside them counts too. */
+function erases(eraser, prism) {
+  const contains = ({ rings }, { x, y }) => polygonContains(rings, x, y)
+  if (!boundsOverlap(eraser, prism)) return false
+  const centroid = centroidOf(prism.rings)
+  if (contains(eraser, centroid)) return true
+  return !contains(prism, centroid) && contains(eraser, innerPointAt(prism.rings, centroid.y))
+}
+
+function withHeight(prism, heightM) {
+  return { ...prism, heightM, caster: { ...prism.caster, heightM, heightFrom: 'corrected' } }
+}
+
+/** The groups after one eraser or correction. Only those under its outline are looked into. */
+function editGroups(groups, structure, frame) {
+  const { correctsCasterId, heightM } = structure
+  const outline = prismOfStructure(structure, frame)
+  const erase = (prisms) => prisms.filter((prism) => !erases(outline, prism))
+  const correct = (prisms) =>
+    prisms
+      .map((prism) => (prism.caster.id === correctsCasterId ? withHeight(prism, heightM) : prism))
+      .filter((prism) => prism.heightM > 0)
+
+  return groups.flatMap((group) => {
+    if (!boundsOverlap(group, outline)) return group
+    const prisms = correctsCasterId ? correct(group.prisms) : erase(group.prisms)
+    return prisms.length > 0 ? groupOf(prisms) : []
+  })
+}
+
+/**
+ * A scene of mapped casters with the structures applied, except those switched off. It is the same
+ * scene when none is near, and prisms that no structure touches stay the same objects.
+ */
+export function applyStructures(scene, structures) {
+  const isNearby = (vertex) => distanceBetweenM(vertex, scene.origin) < NEARBY_M
+  const active = structures.filter(({ isOff, vertices }) => !isOff && vertices.some(isNearby))
+  if (active.length === 0) return scene
+
+  let editedGroups = scene.mappedGroups
+  const drawnGroups = []
+  for (const structure of active) {
+    const isDrawing = structure.heightM > 0 && !structure.correctsCasterId
+    if (isDrawing) drawnGroups.push(groupOf([prismOfStructure(structure, scene.frame)]))
+    else editedGroups = editGroups(editedGroups, structure, scene.frame)
+  }
+  const groups = editedGroups.concat(drawnGroups)
+  return { ...scene, groups, prisms: [].concat(...groups.map((group) => group.prisms)) }
+}
+
+/** The mapped prisms that an eraser with these `{lat, lon}` corners removes. */
+export function findErasedPrisms(scene, vertices) {
+  const eraser = prismOfStructure({ vertices, heightM: 0 }, scene.frame)
+  return prismsIn(scene.mappedGroups, eraser).filter((prism) => erases(eraser, prism))
+}
