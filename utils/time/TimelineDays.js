@@ -1,0 +1,29 @@
+// The timeline's scale and the days laid out on it.
+import { localDayOf, localPartsOf } from './LocalDay'
+import { HOUR_MS, MINUTE_MS, MINUTES_PER_HOUR } from './Minutes'
+
+/** One layout point is one minute. */
+export const TIMELINE_MS_PER_PT = MINUTE_MS
+
+/** How far to the right of `from` the timeline draws `to`. */
+export function timelinePtBetween(from, to) {
+  'worklet'
+  return (to - from) / TIMELINE_MS_PER_PT
+}
+
+/** The local day that holds an instant, between the day before and the day after. */
+export function daysAround(instant, timeZone) {
+  const day = localDayOf(instant, timeZone)
+  return [localDayOf(day.dayStart - MINUTE_MS, timeZone), day, localDayOf(day.dayEnd, timeZone)]
+}
+
+/** Each time that the clock shows a full hour: `{instant, hour}`. An hour can repeat or be missing. */
+export function fullHoursOf({ dayStart, dayEnd }, timeZone) {
+  const fullHours = []
+  // Lord Howe Island changes its clocks by half an hour.
+  for (let instant = dayStart; instant < dayEnd; instant += HOUR_MS / 2) {
+    const hour = localPartsOf(instant, timeZone).minuteOfDay / MINUTES_PER_HOUR
+    if (Number.isInteger(hour)) fullHours.push({ instant, hour })
+  }
+  return fullHours
+}
