@@ -6,27 +6,35 @@ import { boundsAround, gapBetweenM } from './Bounds'
 
 const COVERAGE_RADIUS_M = 200
 
-function hasWallWithin(ring, { x, y }, radiusM) {
-  for (let to = 0, from = ring.length - 2; to < ring.length; from = to, to += 2) {
-    const wallX = ring[to] - ring[from]
-    const wallY = ring[to + 1] - ring[from + 1]
-    const offsetX = x - ring[from]
-    const offsetY = y - ring[from + 1]
-    const shareAlongWall = (offsetX * wallX + offsetY * wallY) / (wallX * wallX + wallY * wallY)
-    const share = Math.min(1, Math.max(0, shareAlongWall))
-    if (Math.hypot(offsetX - share * wallX, offsetY - share * wallY) <= radiusM) return true
+/** The distance from a local point to the prism's walls, or 0 from inside it. */
+function distanceToPrismM({ rings }, { x, y }) {
+  if (polygonContains(rings, x, y)) return 0
+  let nearestM = Infinity
+  for (const ring of rings) {
+    for (let to = 0, from = ring.length - 2; to < ring.length; from = to, to += 2) {
+      const wallX = ring[to] - ring[from]
+      const wallY = ring[to + 1] - ring[from + 1]
+      const offsetX = x - ring[from]
+      const offsetY = y - ring[from + 1]
+      const shareAlongWall = (offsetX * wallX + offsetY * wallY) / (wallX * wallX + wallY * wallY)
+      const share = Math.min(1, Math.max(0, shareAlongWall))
+      const distanceM = Math.hypot(offsetX - share * wallX, offsetY - share * wallY)
+      if (distanceM < nearestM) nearestM = distanceM
+    }
   }
-  return false
+  return nearestM
 }
 
-function hasPrismWithin(groups, local, radiusM) {
-  const spot = boundsAround(local, 0)
-  const isBoxNear = (box) => gapBetweenM(box, spot) <= radiusM
-  const isPrismNear = (prism) =>
-    isBoxNear(prism) &&
-    (prism.rings.some((ring) => hasWallWithin(ring, local, radiusM)) ||
-      polygonContains(prism.rings, local.x, local.y))
-  return groups.some((group) => isBoxNear(group) && group.prisms.some(isPrismNear))
+/** @returns `({x, y}) => boolean` for points in `bounds`: whether a prism stands within 200 m */
+export function createCoverageTest(groups, bounds) {
+  const nearbyGroups = groups.filter((group) => gapBetweenM(group, bounds) <= COVERAGE_RADIUS_M)
+  return (local) => {
+    const spot = boundsAround(local, 0)
+    const isBoxNear = (box) => gapBetweenM(box, spot) <= COVERAGE_RADIUS_M
+    const isNear = (prism) =>
+      isBoxNear(prism) && distanceToPrismM(prism, local) <= COVERAGE_RADIUS_M
+    return nearbyGroups.some((group) => isBoxNear(group) && group.prisms.some(isNear))
+  }
 }
 
 /**
@@ -35,6 +43,7 @@ function hasPrismWithin(groups, local, radiusM) {
  */
 export function coverageAt(scene, point) {
   const local = scene.frame.toLocal(point)
-  if (hasPrismWithin(scene.mappedGroups, local, COVERAGE_RADIUS_M)) return 'data'
-  return hasPrismWithin(scene.groups, local, COVERAGE_RADIUS_M) ? 'drawings' : 'none'
+  const isCoveredBy = (groups) => createCoverageTest(groups, boundsAround(local, 0))(local)
+  if (isCoveredBy(scene.mappedGroups)) return 'data'
+  return isCoveredBy(scene.groups) ? 'drawings' : 'none'
 }
