@@ -1,0 +1,93 @@
+import Constants from 'expo-constants'
+import { useImperativeHandle, useRef } from 'react'
+import { Platform, StyleSheet } from 'react-native'
+import NativeMap, { PROVIDER_GOOGLE } from 'react-native-maps'
+import { limitCamera, MAX_ZOOM, MIN_ZOOM } from '../utils/camera/Limits'
+
+// "hybrid" is the imagery with street names on it.
+const MAP_TYPES = { '2d': 'standard', '3d': 'standard', satellite: 'hybrid' }
+
+// Coloured shop and sight pins would compete with the shadows and with the user's own places.
+const QUIET_STYLE = [
+  { featureType: 'poi.business', stylers: [{ visibility: 'off' }] },
+  { featureType: 'poi', elementType: 'labels.icon', stylers: [{ visibility: 'off' }] },
+]
+
+/** Whether this build was given a Google Maps key for the platform that it runs on. */
+export function hasGoogleMapsKey() {
+  return Boolean(Constants.expoConfig?.extra?.hasGoogleMapsKey?.[Platform.OS])
+}
+
+function toGoogleCamera(camera) {
+  const { lat, lon, zoom, headingDeg, tiltDeg } = limitCamera(camera)
+  return { center: { latitude: lat, longitude: lon }, zoom, heading: headingDeg, pitch: tiltDeg }
+}
+
+function fromGooglePoint({ latitude, longitude }) {
+  return { lat: latitude, lon: longitude }
+}
+
+function fromGoogleCamera({ center, zoom, heading, pitch }) {
+  return { ...fromGooglePoint(center), zoom, headingDeg: heading, tiltDeg: pitch }
+}
+
+/**
+ * The app's MapView on Google Maps. It only shows a camera in a mode: the gestures are the app's.
+ * Its ref has `setCamera(camera)`, `getCamera()` and `pointAt({x, y})`. The last two resolve with
+ * null while the map can't answer.
+ */
+export default function GoogleMapView({ ref, initialCamera, mode, showsBuildings, onReady }) {
+  const nativeMap = useRef(null)
+  const isReady = useRef(false)
+  const wantedCamera = useRef(initialCamera)
+
+  useImperativeHandle(ref, () => {
+    // Android detaches the map under another screen, and then rejects every question.
+    const ask = async (question) =>
+      isReady.current ? question(nativeMap.current).catch(() => null) : null
+
+    return {
+      setCamera(camera) {
+        wantedCamera.current = camera
+        if (isReady.current) nativeMap.current.setCamera(toGoogleCamera(camera))
+      },
+      getCamera: () => ask((map) => map.getCamera().then(fromGoogleCamera)),
+      pointAt: (position) => ask((map) => map.coordinateForPoint(position).then(fromGooglePoint)),
+    }
+  }, [])
+
+  // This fires again when Android reattaches the map, which has missed any move made meanwhile.
+  function handleMapReady() {
+    isReady.current = true
+    nativeMap.current.setCamera(toGoogleCamera(wantedCamera.current))
+    onReady()
+  }
+
+  // Without a key, Google's view crashes on Android and stays dead on iOS.
+  if (!hasGoogleMapsKey()) return null
+
+  return (
+    <NativeMap
+      ref={nativeMap}
+      style={StyleSheet.absoluteFill}
+      provider={PROVIDER_GOOGLE}
+      mapType={MAP_TYPES[mode]}
+      customMapStyle={QUIET_STYLE}
+      // Shadows would vanish on a dark map.
+      userInterfaceStyle='light'
+      initialCamera={toGoogleCamera(initialCamera)}
+      minZoomLevel={MIN_ZOOM}
+      maxZoomLevel={MAX_ZOOM}
+      showsBuildings={showsBuildings}
+      showsIndoors={false}
+      showsCompass={false}
+      showsMyLocationButton={false}
+      toolbarEnabled={false}
+      scrollEnabled={false}
+      zoomEnabled={false}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      onMapReady={handleMapReady}
+    />
+  )
+}
