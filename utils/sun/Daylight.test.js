@@ -41,7 +41,7 @@ test('Madrid at 00:30, before its clocks change, has sunrise at 08:06', () => {
   expect(clockOf(sunrise, 'Europe/Madrid')).toBe('08:06')
 })
 
-test("Tokyo at 23:50 still has that day's sunrise at 06:04", () => {
+test("Tokyo Station at 23:50 still has that day's sunrise at 06:04", () => {
   const tokyo = { lat: 35.6812, lon: 139.7671 }
   const { sunrise } = daylightOn(Date.parse('2027-11-03T23:50+09:00'), tokyo, 'Asia/Tokyo')
 

@@ -1,6 +1,6 @@
 // Times, dates and zones as people read them.
 import moment from 'moment-timezone'
-import { localPartsOf } from './LocalDay'
+import { daysAfter, localPartsOf } from './LocalDay'
 import { MINUTES_PER_HOUR, roundToMinute } from './Minutes'
 
 const MONTHS_PER_YEAR = 12
@@ -8,6 +8,8 @@ const SHORT_DATE = { weekday: 'short', day: 'numeric', month: 'short' }
 
 // Building a formatter is slow on Hermes.
 const formatters = new Map()
+
+const signOf = (number) => (number > 0 ? '+' : '−')
 
 /** Intl only supplies the words: it is given a date in UTC, never a zone. */
 function wordDate({ year, month, day }, language, options) {
@@ -21,6 +23,12 @@ function wordDate({ year, month, day }, language, options) {
 /** "15:42" or "3:42 PM", rounded to the minute. */
 export function formatTime(instant, timeZone, { uses24HourClock }) {
   return moment.tz(roundToMinute(instant), timeZone).format(uses24HourClock ? 'HH:mm' : 'h:mm A')
+}
+
+/** What to put after a time that is shown on another date than `reference`: " +1", " −1" or "". */
+export function formatDayShift(reference, instant, timeZone) {
+  const days = daysAfter(reference, roundToMinute(instant), timeZone)
+  return days === 0 ? '' : ` ${signOf(days)}${Math.abs(days)}`
 }
 
 /** An hour from 0 to 23 as an axis label: "15:00" or "3 PM". */
@@ -45,7 +53,7 @@ export function monthNames(language, width = 'short') {
 export function formatZone(instant, timeZone) {
   const offsetMinutes = Math.round(moment.tz(instant, timeZone).utcOffset())
   if (offsetMinutes === 0) return 'UTC'
-  const sign = offsetMinutes > 0 ? '+' : '−'
+  const sign = signOf(offsetMinutes)
   const hours = Math.floor(Math.abs(offsetMinutes) / MINUTES_PER_HOUR)
   const minutes = Math.abs(offsetMinutes) % MINUTES_PER_HOUR
   if (minutes === 0) return `UTC${sign}${hours}`

@@ -1,4 +1,11 @@
-import { formatDate, formatHour, formatTime, formatZone, monthNames } from './TimeText'
+import {
+  formatDate,
+  formatDayShift,
+  formatHour,
+  formatTime,
+  formatZone,
+  monthNames,
+} from './TimeText'
 
 const INSTANT = Date.parse('2027-06-21T15:41:30Z')
 
@@ -38,4 +45,12 @@ test.each([
   ['America/St_Johns', 'UTC−2:30'],
 ])('%s in June is labelled %s', (timeZone, label) => {
   expect(formatZone(INSTANT, timeZone)).toBe(label)
+})
+
+test.each([
+  ['2027-06-20T23:40:00Z', ' −1'],
+  ['2027-06-21T23:59:29Z', ''],
+  ['2027-06-21T23:59:30Z', ' +1'],
+])('seen from 21 June, the time %s is followed by "%s"', (time, shift) => {
+  expect(formatDayShift(INSTANT, Date.parse(time), 'UTC')).toBe(shift)
 })
