@@ -36,3 +36,10 @@ export function bboxesOverlap(first, second) {
 export function bboxContains(bbox, { lat, lon }) {
   return lat >= bbox.south && lat <= bbox.north && spansLongitude(bbox, lon)
 }
+
+export function middleOf(bbox) {
+  return {
+    lat: (bbox.south + bbox.north) / 2,
+    lon: wrapLongitude(bbox.west + widthDegOf(bbox) / 2),
+  }
+}

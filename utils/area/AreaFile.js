@@ -1,0 +1,54 @@
+// The one reader of area files, for the app and for `npm run data:area`.
+
+import { runInSlices } from '../jobs/Slices'
+import { buildingCastersOf } from './Buildings'
+import { featuresIn } from './Formats'
+import { inventoryOf } from './Inventory'
+import { AreaFileRefusal } from './Refusal'
+import { stage } from './Steps'
+
+export const BYTES_PER_MB = 1e6
+export const MAX_FILE_MB = 30
+
+const REFUSED_NAMES = { pbf: /\.pbf$/i, archive: /\.(zip|gz|bz2|xz|7z|kmz)$/i }
+const OSM_CREDIT = '© OpenStreetMap contributors'
+const OVERTURE_CREDIT = '© OpenStreetMap contributors, Overture Maps Foundation'
+
+/** Refuses a file that its name or size rules out, before anything is read. */
+export function checkFile({ name, sizeBytes }) {
+  for (const [reason, pattern] of Object.entries(REFUSED_NAMES)) {
+    if (pattern.test(name)) throw new AreaFileRefusal(reason)
+  }
+  if (sizeBytes > MAX_FILE_MB * BYTES_PER_MB) throw new AreaFileRefusal('tooLarge')
+}
+
+function creditFor(features) {
+  if (features[0].tags.has_parts) return OVERTURE_CREDIT
+  return features.some(({ id }) => id) ? OSM_CREDIT : null
+}
+
+/** `readAreaFile` as a generator that yields its progress. */
+export function* readAreaInSteps(text) {
+  const features = yield* stage(0, 0.5, featuresIn(text))
+  const inventory = yield* stage(0.5, 0.85, inventoryOf(features))
+  const { outlines, parts, trees, names, buildingCount, skipped } = inventory
+  const buildings = yield* stage(0.85, 1, buildingCastersOf(outlines, parts))
+  const casters = buildings.concat(trees)
+  if (casters.length === 0) {
+    throw new AreaFileRefusal(inventory.hasProjectedShapes ? 'projected' : 'nothingCasts')
+  }
+  const { addresses, spots } = names
+  const credit = creditFor(features)
+  return { casters, addresses, spots, buildingCount, treeCount: trees.length, skipped, credit }
+}
+
+/**
+ * Reads OSM XML, Overpass JSON or GeoJSON without holding up the screen.
+ * @param {string} text
+ * @param {object} [options] `onProgress` (0 to 1) and `signal`, as for `runInSlices`
+ * @returns a promise of `{casters, addresses, spots, buildingCount, treeCount, skipped, credit}`,
+ * which rejects with an AreaFileRefusal when the file is of no use
+ */
+export function readAreaFile(text, options) {
+  return runInSlices(readAreaInSteps(text), options)
+}

@@ -1,0 +1,52 @@
+// Tells the formats apart by content: people rename files, and exports often have no extension.
+
+import { geoJsonFeaturesOf } from './GeoJsonFeatures'
+import { osmFeaturesOf } from './OsmFeatures'
+import { parseOsmXml } from './OsmXml'
+import { AreaFileRefusal } from './Refusal'
+import { stage } from './Steps'
+
+const HEAD_LENGTH = 32
+const ARCHIVE_SIGNATURES = ['PK\x03\x04', '\x1f', 'BZh']
+
+/** GeoJSON also comes as a sequence, with one whole feature on each line. */
+function isSequence(text) {
+  const lineEnd = text.indexOf('\n')
+  if (lineEnd < 0 || text[lineEnd + 1] !== '{') return false
+  return text.slice(0, lineEnd).trimEnd().endsWith('}')
+}
+
+function parseJson(text) {
+  try {
+    return JSON.parse(isSequence(text) ? `[${text.replace(/[\r\n]+/g, ',')}]` : text)
+  } catch (cause) {
+    throw new AreaFileRefusal('damaged', { cause })
+  }
+}
+
+function jsonFeaturesOf(document) {
+  if (Array.isArray(document.elements)) return osmFeaturesOf(document)
+  if (Array.isArray(document.features)) return geoJsonFeaturesOf(document.features)
+  if (document.type === 'Feature') return geoJsonFeaturesOf([document])
+  if (document[0]?.type === 'Feature') return geoJsonFeaturesOf(document)
+  throw new AreaFileRefusal('unknownFormat')
+}
+
+function reasonToRefuse(head) {
+  if (head === '') return 'empty'
+  if (head.includes('OSMHeader')) return 'pbf'
+  const isArchive = ARCHIVE_SIGNATURES.some((signature) => head.startsWith(signature))
+  return isArchive ? 'archive' : 'unknownFormat'
+}
+
+/** The `{id, tags, geometry}` features in OSM XML, Overpass JSON or GeoJSON. */
+export function* featuresIn(fileText) {
+  // This also takes off a byte-order mark.
+  const text = fileText.trim()
+  if (text[0] === '<') {
+    const document = yield* stage(0, 0.85, parseOsmXml(text))
+    return yield* stage(0.85, 1, osmFeaturesOf(document))
+  }
+  if (text[0] === '{' || text[0] === '[') return yield* jsonFeaturesOf(parseJson(text))
+  throw new AreaFileRefusal(reasonToRefuse(text.slice(0, HEAD_LENGTH)))
+}

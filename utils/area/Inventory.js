@@ -1,0 +1,90 @@
+// Sorts a file's features into what casts, what is searched for and what is left out.
+
+import { bboxOf, middleOf } from '../geo/Bbox'
+import { looksProjected, tidyPolygon, UNITS_PER_DEGREE } from './Footprints'
+import { isOnGlobe, shapesOf } from './Geometry'
+import { parseLengthM, statedHeightOf } from './Heights'
+import { isUnderground, kindOf } from './Kinds'
+import { createNameList } from './Names'
+import { forEachInSteps } from './Steps'
+import { crownAround, treeHeightOf } from './Trees'
+
+const toShortText = (degrees) => Math.round(degrees * UNITS_PER_DEGREE).toString(36)
+
+/**
+ * Ids that another export of the same ground gives again, so that a corrected height stays with
+ * its building: OpenStreetMap's, or else one made of the first corner.
+ */
+function createIdMaker() {
+  const useCounts = new Map()
+  return (osmId, footprint) => {
+    const id = osmId ?? `at/${footprint[0][0].map(toShortText)}`
+    const useCount = (useCounts.get(id) ?? 0) + 1
+    useCounts.set(id, useCount)
+    return useCount === 1 ? id : `${id}#${useCount}`
+  }
+}
+
+function outlinesOf({ id, tags }, { polygons }, makeId) {
+  const baseM = parseLengthM(tags.min_height) || 0
+  const height = statedHeightOf(tags)
+  // Some mappers measure a raised part from its own underside.
+  if (height && height.heightM <= baseM) height.heightM += baseM
+  const type = (tags.building ?? tags.class)?.toLowerCase()
+  return polygons
+    .map(tidyPolygon)
+    .filter(Boolean)
+    .map(({ footprint, areaM2 }) => {
+      const middle = middleOf(bboxOf(footprint[0]))
+      return { id: makeId(id, footprint), footprint, middle, areaM2, type, height, baseM }
+    })
+}
+
+function treesOf({ id, tags }, { points, polygons }, makeId) {
+  const { heightM, heightFrom } = treeHeightOf(tags)
+  const crowns = [
+    ...points.filter(isOnGlobe).map((trunk) => crownAround(trunk, tags)),
+    ...polygons.map((polygon) => tidyPolygon(polygon)?.footprint).filter(Boolean),
+  ]
+  return crowns.map((footprint) => {
+    return { id: makeId(id, footprint), footprint, heightM, source: 'canopy', heightFrom }
+  })
+}
+
+/**
+ * @returns `{outlines, parts, trees, names, buildingCount, skipped, hasProjectedShapes}`, where
+ * `skipped` counts the `incomplete`, the `underground` and the `woods`.
+ */
+export function* inventoryOf(features) {
+  const found = { building: [], part: [], tree: [] }
+  const skipped = { incomplete: 0, underground: 0, woods: 0 }
+  const names = createNameList()
+  const makeId = createIdMaker()
+  let buildingCount = 0
+  let hasProjectedShapes = false
+
+  function addCasting(kind, feature, shapes) {
+    const pieces = (kind === 'tree' ? treesOf : outlinesOf)(feature, shapes, makeId)
+    for (const piece of pieces) found[kind].push(piece)
+    if (pieces.length === 0) {
+      skipped.incomplete++
+      hasProjectedShapes ||= looksProjected(shapes.polygons[0]?.[0] ?? shapes.points)
+    } else if (kind === 'building') {
+      buildingCount++
+    }
+  }
+
+  yield* forEachInSteps(features, (feature) => {
+    const kind = kindOf(feature)
+    const shapes = shapesOf(feature.geometry)
+    // A tree list's names are those of species.
+    if (kind !== 'tree') names.add(feature.tags, shapes, kind === 'building')
+    if (kind === null) return
+    if (kind === 'wood') skipped.woods++
+    else if (isUnderground(feature.tags)) skipped.underground++
+    else addCasting(kind, feature, shapes)
+  })
+
+  const { building: outlines, part: parts, tree: trees } = found
+  return { outlines, parts, trees, names, buildingCount, skipped, hasProjectedShapes }
+}

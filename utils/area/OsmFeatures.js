@@ -1,0 +1,76 @@
+// OpenStreetMap elements as features: `{id, tags, geometry}`, the geometry being GeoJSON's, or
+// null where the file holds only a piece of the outline.
+
+import osm2geojson from 'osm2geojson-lite'
+import { isOfUse } from './Kinds'
+import { AreaFileRefusal } from './Refusal'
+import { forEachInSteps, stage } from './Steps'
+import { tagsOf } from './Tags'
+
+// Very old relations leave the role of their outer ways blank.
+const RING_ROLES = { outer: 'outer', inner: 'inner', '': 'outer' }
+
+const positionOf = ({ lon, lat }) => [lon, lat]
+
+/** A way's corners, with a gap for each node that the file leaves out. */
+function cornersOf(way, nodes) {
+  if (way?.geometry) return Array.from(way.geometry)
+  return way?.nodes?.map((id) => nodes.get(String(id))) ?? []
+}
+
+const isWhole = (corners) => corners.length > 1 && corners.every(Boolean)
+
+function wayGeometry(way, { nodes }) {
+  const corners = cornersOf(way, nodes)
+  const positions = corners.filter(Boolean).map(positionOf)
+  const isRing = isWhole(corners) && String(positions[0]) === String(positions[corners.length - 1])
+  if (isRing) return { type: 'Polygon', coordinates: [positions] }
+  return positions.length > 0 ? { type: 'LineString', coordinates: positions } : null
+}
+
+// osm2geojson's time grows with the square of what it is given, so it gets one relation a call.
+function multipolygonGeometry({ id, members = [] }, { nodes, ways }) {
+  const wholeWays = members
+    .filter(({ type, role }) => type === 'way' && role in RING_ROLES)
+    .map((member) => ({
+      type: 'way',
+      ref: member.ref,
+      role: RING_ROLES[member.role],
+      geometry: cornersOf(member.geometry ? member : ways.get(String(member.ref)), nodes),
+    }))
+    .filter(({ geometry }) => isWhole(geometry))
+  const relation = { type: 'relation', id, members: wholeWays }
+  const { features } = osm2geojson({ elements: [relation] }, { completeFeature: true })
+  return features.find(({ geometry }) => geometry?.type.endsWith('Polygon'))?.geometry ?? null
+}
+
+function geometryOf(element, index) {
+  if (element.type === 'node') return { type: 'Point', coordinates: positionOf(element) }
+  return element.type === 'way' ? wayGeometry(element, index) : multipolygonGeometry(element, index)
+}
+
+/** The features of an Overpass JSON document that an area has a use for. */
+export function* osmFeaturesOf({ elements, remark }) {
+  // Overpass ends a query that ran out of time or memory with a well-formed, partial answer.
+  if (/runtime error/.test(remark)) throw new AreaFileRefusal('damaged')
+
+  const index = { nodes: new Map(), ways: new Map() }
+  // By id, as Overpass repeats an element that two parts of a query find.
+  const tagged = new Map()
+  function note(element) {
+    if (element?.type === 'node') index.nodes.set(String(element.id), element)
+    if (element?.type === 'way') index.ways.set(String(element.id), element)
+    if (element?.tags) tagged.set(`${element.type}/${element.id}`, element)
+  }
+  yield* stage(0, 0.3, forEachInSteps(elements, note))
+
+  const features = []
+  function convert([id, element]) {
+    const tags = tagsOf(element.tags)
+    const isGrouping = element.type === 'relation' && tags.type !== 'multipolygon'
+    if (isGrouping || !isOfUse(tags)) return
+    features.push({ id, tags, geometry: geometryOf(element, index) })
+  }
+  yield* stage(0.3, 1, forEachInSteps([...tagged], convert))
+  return features
+}
