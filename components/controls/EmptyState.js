@@ -1,0 +1,21 @@
+import { View } from 'react-native'
+import Icon from './Icon'
+import Typography from './Typography'
+
+/** Stands where there is nothing to list, and says what to do next. Children are its buttons. */
+export default function EmptyState({ icon, message, detail, children }) {
+  return (
+    <View className='grow items-center justify-center gap-3 p-6'>
+      <Icon name={icon} sizePt={44} tone='muted' />
+      <Typography tone='soft' className='text-center'>
+        {message}
+      </Typography>
+      {detail && (
+        <Typography variant='body' tone='muted' className='text-center'>
+          {detail}
+        </Typography>
+      )}
+      {children}
+    </View>
+  )
+}

@@ -1,0 +1,46 @@
+import { useController } from 'react-hook-form'
+import { TextInput, View } from 'react-native'
+import { colors } from '../theme'
+import Typography, { MAX_TEXT_SCALE } from './Typography'
+
+/** A labelled react-hook-form input. A failed rule's message takes the hint's place, in red. */
+export default function TextField({ control, name, rules, label, hint, unit, ...inputProps }) {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState: { error },
+  } = useController({ control, name, rules })
+  const note = error?.message ?? hint
+
+  return (
+    <View className='gap-1'>
+      <Typography variant='body' tone='soft'>
+        {label}
+      </Typography>
+      <View className='justify-center'>
+        <TextInput
+          ref={ref}
+          value={value}
+          onChangeText={onChange}
+          onBlur={onBlur}
+          aria-label={label}
+          keyboardAppearance='dark'
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          placeholderTextColor={colors.muted}
+          selectionColor={colors.accent}
+          className={`min-h-11 rounded-[10px] border bg-page px-3 py-2 text-heading text-white ${error ? 'border-error' : 'border-outline'}`}
+          {...inputProps}
+        />
+        {unit && (
+          <Typography tone='muted' className='absolute right-3'>
+            {unit}
+          </Typography>
+        )}
+      </View>
+      {Boolean(note) && (
+        <Typography variant='body' tone={error ? 'error' : 'muted'} aria-live='polite'>
+          {note}
+        </Typography>
+      )}
+    </View>
+  )
+}
