@@ -1,0 +1,63 @@
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useState,
+  useSyncExternalStore,
+} from 'react'
+import { useTranslation } from 'react-i18next'
+import { openStore } from '../utils/storage/Store'
+import { showError } from './Notices'
+import { useServices } from './useServices'
+
+const StoreContext = createContext(null)
+
+/** Holds the app back until storage has been read. */
+export function StorageProvider({ children }) {
+  const { storage, clock } = useServices()
+  const [store, setStore] = useState(null)
+  useEffect(() => {
+    openStore(storage, clock.now()).then(setStore)
+  }, [storage, clock])
+  return store && <StoreContext value={store}>{children}</StoreContext>
+}
+
+export const useStore = () => useContext(StoreContext)
+
+/** A record's value: a list, or an object that has only the fields stored so far. */
+export function useStoredValue(name) {
+  const store = useStore()
+  return useSyncExternalStore(store.subscribe, () => store.get(name))
+}
+
+/**
+ * `[value, update]` for a record. `update(current => next)` resolves with whether it was saved,
+ * and tells the user why not.
+ */
+export function useStored(name) {
+  const { t } = useTranslation('storage')
+  const store = useStore()
+  const update = useCallback(
+    async (change) => {
+      const status = await store.update(name, change)
+      if (status !== 'ok') showError(t(`notSaved.${name}`), t(`reason.${status}`))
+      return status === 'ok'
+    },
+    [store, name, t]
+  )
+  return [useStoredValue(name), update]
+}
+
+/** Tells the user, once a launch, when something stored didn't open whole. */
+export function useStorageFaultNotice() {
+  const { t } = useTranslation('storage')
+  const [fault] = useStore().faults
+  const tell = useEffectEvent(() =>
+    showError(t(`notRead.${fault.name}`), t(`reason.${fault.status}`))
+  )
+  useEffect(() => {
+    if (fault) tell()
+  }, [fault])
+}
