@@ -1,0 +1,37 @@
+export default {
+  toolbar: {
+    settings: 'Ajustes',
+    draw: 'Dibujar',
+    date: 'Fecha',
+    layers: 'Capas',
+    places: 'Lugares',
+    search: 'Buscar',
+  },
+  sunArc: 'Arco solar',
+  locate: 'Ir a mi ubicación',
+  showDaylight: 'Ver a pleno día',
+  locateHelp: {
+    denied: 'Permite la ubicación para Shadehour en los ajustes del teléfono.',
+    unavailable: 'Comprueba que la ubicación está activada o prueba al aire libre.',
+  },
+  banner: {
+    denied: 'Ubicación desactivada – busca un lugar o mueve el mapa',
+    unavailable: 'Sin posición – busca un lugar o mueve el mapa',
+    loadFailed: 'No se pudieron cargar los edificios',
+    noData: 'Aquí no hay datos de edificios',
+    zoomedOut: 'Acércate para ver las sombras',
+    drawingsOnly: 'Solo se usan tus dibujos',
+    seeAreas: 'Ver las zonas o añadir la tuya',
+  },
+  tip: {
+    timeline: 'Arrastra la línea de tiempo y mira girar las sombras',
+    longPress: 'Mantén pulsado el mapa para guardar un lugar',
+    report: 'Toca el indicador para ver las horas de sol de este punto',
+  },
+  crash: {
+    title: 'Algo ha fallado',
+    detail: 'Tus lugares, estructuras y zonas guardados están a salvo.',
+    restart: 'Volver al mapa',
+    resetView: 'Restablecer la vista y volver',
+  },
+}

@@ -1,0 +1,14 @@
+import { useMemo } from 'react'
+import { useTranslation } from 'react-i18next'
+import { createFormat } from '../localization/Format'
+import { useServices } from './useServices'
+import { useSettings } from './useSettings'
+
+/** Words figures in the user's language, units and clock style. See localization/Format.js. */
+export function useFormat() {
+  const { t } = useTranslation()
+  const { device } = useServices()
+  const { uses24HourClock } = device.usePreferences()
+  const { units } = useSettings()
+  return useMemo(() => createFormat({ t, units, uses24HourClock }), [t, units, uses24HourClock])
+}
