@@ -1,0 +1,66 @@
+import { KeyboardAvoidingView, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import StatusBarScrim from '../components/home/StatusBarScrim'
+import { useDrawing } from '../state/useDrawing'
+import DrawDock from './map/DrawDock'
+import DrawGuide from './map/DrawGuide'
+import DataCredit from './map/DataCredit'
+import CompassControl from './map/CompassControl'
+import MapBanner from './map/MapBanner'
+import MapControls from './map/MapControls'
+import MapLayers from './map/MapLayers'
+import MapToolbar from './map/MapToolbar'
+import SunBadge from './map/SunBadge'
+import TimeDock from './map/TimeDock'
+import UvReadout from './map/UvReadout'
+
+const FILL = { flex: 1 }
+
+/** Home: readouts on top, the map, and the controls in reach of the thumb. */
+export default function MapScreen() {
+  const insets = useSafeAreaInsets()
+  const { isDrawing } = useDrawing()
+
+  return (
+    <KeyboardAvoidingView behavior='padding' enabled={isDrawing} style={FILL}>
+      <View className='flex-1 overflow-hidden'>
+        <MapLayers />
+        <StatusBarScrim heightPt={insets.top} />
+        <View
+          pointerEvents='box-none'
+          className='absolute inset-0 px-3'
+          style={{ paddingTop: insets.top }}
+        >
+          <View pointerEvents='box-none' className='flex-1 gap-2 pt-2'>
+            <View pointerEvents='box-none' className='flex-row items-start justify-between gap-2'>
+              <SunBadge />
+              <UvReadout />
+            </View>
+            {!isDrawing && <MapBanner />}
+            <View className='self-end'>
+              <CompassControl />
+            </View>
+          </View>
+          {isDrawing ? <DrawGuide /> : <MapControls />}
+          {/* The left of this strip stays clear for Google's logo. */}
+          <View pointerEvents='box-none' className='h-9 items-end justify-center pl-20'>
+            <DataCredit />
+          </View>
+        </View>
+      </View>
+      <View className='bg-dock' style={{ paddingBottom: insets.bottom }}>
+        {/* Both docks fill the same height, so that the map doesn't jump between them. */}
+        <View className='min-h-[140px]'>
+          {isDrawing ? (
+            <DrawDock />
+          ) : (
+            <>
+              <TimeDock />
+              <MapToolbar />
+            </>
+          )}
+        </View>
+      </View>
+    </KeyboardAvoidingView>
+  )
+}

@@ -1,0 +1,3 @@
+export default function DrawGuide() {
+  return null
+}

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import Banner from '../../components/home/Banner'
+import { useCamera } from '../../state/useCamera'
+import { useLocation } from '../../state/useLocation'
+import { useScene } from '../../state/useScene'
+import { distanceBetweenM } from '../../utils/geo/Distance'
+import TipBanner from './TipBanner'
+
+// A dismissed warning is about a place, so it comes back in the next district.
+const DISMISSAL_REACH_M = 2000
+
+const ICONS = {
+  denied: 'navigate-outline',
+  unavailable: 'navigate-outline',
+  loadFailed: 'alert-circle-outline',
+  noData: 'business-outline',
+  zoomedOut: 'add-circle-outline',
+  drawingsOnly: 'pencil-outline',
+}
+
+/** Why the map may show fewer shadows than there are, or null. */
+function dataWarningOf({ status, centerCoverage }, isZoomedOut) {
+  if (status === 'failed') return 'loadFailed'
+  if (centerCoverage === 'none') return 'noData'
+  if (centerCoverage && isZoomedOut) return 'zoomedOut'
+  if (centerCoverage === 'drawings') return 'drawingsOnly'
+  return null
+}
+
+/** The one banner: location first, then missing data, then tips. */
+export default function MapBanner() {
+  const { t } = useTranslation('home')
+  const { navigate } = useNavigation()
+  const { camera, isZoomedOut } = useCamera()
+  const location = useLocation()
+  const scene = useScene()
+  const [dismissedAt, setDismissedAt] = useState({})
+
+  const isDismissed = (name) =>
+    name in dismissedAt && distanceBetweenM(dismissedAt[name], camera) < DISMISSAL_REACH_M
+  const warning = [location.problem, dataWarningOf(scene, isZoomedOut)].find(
+    (name) => name && !isDismissed(name)
+  )
+  if (!warning) return scene.status === 'ready' && <TipBanner />
+
+  const toAreas = { action: t('banner.seeAreas'), onPress: () => navigate('Areas') }
+  const waysOut = {
+    denied: toAreas,
+    unavailable: toAreas,
+    noData: toAreas,
+    loadFailed: { action: t('common:retry'), onPress: () => scene.retry() },
+  }
+
+  return (
+    <Banner
+      icon={ICONS[warning]}
+      tone='sun'
+      message={t(`banner.${warning}`)}
+      {...waysOut[warning]}
+      onDismiss={() => setDismissedAt({ ...dismissedAt, [warning]: camera })}
+    />
+  )
+}

@@ -1,0 +1,52 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ActivityIndicator, View } from 'react-native'
+import DiscButton from '../../components/controls/DiscButton'
+import ArcIcon from '../../components/home/ArcIcon'
+import { colors } from '../../components/theme'
+import { useEntitlement } from '../../state/useEntitlement'
+import { useGate } from '../../state/useGate'
+import { useLocation } from '../../state/useLocation'
+import DaylightShortcut from './DaylightShortcut'
+import HeatPanel from './HeatPanel'
+import SunArcPanel from './SunArcPanel'
+
+/** What floats above the dock: the sun arc, the heat map's panel and two round buttons. */
+export default function MapControls() {
+  const { t } = useTranslation('home')
+  const { allows } = useEntitlement()
+  const gate = useGate()
+  const { isLocating, locate } = useLocation()
+  const [wantsArc, setWantsArc] = useState(false)
+  const isArcOpen = wantsArc && allows('sunArc')
+
+  return (
+    <View pointerEvents='box-none' className='gap-2'>
+      <SunArcPanel isOpen={isArcOpen} />
+      <View pointerEvents='box-none' className='flex-row items-end gap-2'>
+        <View pointerEvents='box-none' className='flex-1 gap-2'>
+          <DaylightShortcut />
+          <HeatPanel />
+        </View>
+        <DiscButton
+          label={t('sunArc')}
+          surface={isArcOpen ? 'filled' : 'floating'}
+          aria-expanded={isArcOpen}
+          isLocked={!allows('sunArc')}
+          onPress={() => gate('sunArc', () => setWantsArc(!isArcOpen))}
+        >
+          <ArcIcon />
+        </DiscButton>
+        <DiscButton
+          label={t('locate')}
+          icon='locate'
+          surface='floating'
+          aria-busy={isLocating}
+          onPress={locate}
+        >
+          {isLocating ? <ActivityIndicator color={colors.white} /> : null}
+        </DiscButton>
+      </View>
+    </View>
+  )
+}

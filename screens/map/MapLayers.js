@@ -1,0 +1,40 @@
+import { useDrawing } from '../../state/useDrawing'
+import { useHeatMap } from '../../state/useHeatMap'
+import { useSheet } from '../../state/useSheet'
+import AreaPins from './AreaPins'
+import CenterArrows from './CenterArrows'
+import DrawOverlay from './DrawOverlay'
+import HeatOverlay from './HeatOverlay'
+import MapStage from './MapStage'
+import PlacePins from './PlacePins'
+import ShadowOverlay from './ShadowOverlay'
+import SpotOverlay from './SpotOverlay'
+
+/** The map and all that is drawn on it, lowest first, and what a touch on it means. */
+export default function MapLayers() {
+  const drawing = useDrawing()
+  const heatMap = useHeatMap()
+  const { openSheet } = useSheet()
+  // A drawing is judged by its shadow, which a heat map would hide.
+  const showsHeat = heatMap.isShowing && !drawing.isDrawing
+
+  function handleTap(point) {
+    if (drawing.isDrawing) drawing.addCorner(point)
+    if (showsHeat) heatMap.probeAt(point)
+  }
+
+  function handleLongPress(point) {
+    if (!drawing.isDrawing) openSheet('savePlace', { point })
+  }
+
+  return (
+    <MapStage onTap={handleTap} onLongPress={handleLongPress}>
+      {showsHeat ? <HeatOverlay /> : <ShadowOverlay />}
+      <SpotOverlay />
+      <CenterArrows />
+      <AreaPins />
+      <PlacePins />
+      {drawing.isDrawing && <DrawOverlay />}
+    </MapStage>
+  )
+}

@@ -1,0 +1,3 @@
+export default function ShadowOverlay() {
+  return null
+}

@@ -1,0 +1,3 @@
+export default function RenamePlaceSheet() {
+  return null
+}

@@ -1,0 +1,48 @@
+import { StyleSheet, View } from 'react-native'
+import { OwnSheetContext, useSheetStack } from '../../state/useSheet'
+import DateSheet from './DateSheet'
+import LayersSheet from './LayersSheet'
+import RenameAreaSheet from './RenameAreaSheet'
+import RenamePlaceSheet from './RenamePlaceSheet'
+import ReportSheet from './ReportSheet'
+import CorrectHeightSheet from './CorrectHeightSheet'
+import SavePlaceSheet from './SavePlaceSheet'
+import UpgradeSheet from './UpgradeSheet'
+
+const SHEETS = {
+  correctHeight: CorrectHeightSheet,
+  date: DateSheet,
+  layers: LayersSheet,
+  renameArea: RenameAreaSheet,
+  renamePlace: RenamePlaceSheet,
+  report: ReportSheet,
+  savePlace: SavePlaceSheet,
+  upgrade: UpgradeSheet,
+}
+
+const styles = StyleSheet.create({
+  inFront: { pointerEvents: 'auto' },
+  behind: { pointerEvents: 'none' },
+})
+
+/** Shows the open sheets over the screens. */
+export default function SheetHost() {
+  const stack = useSheetStack()
+  const frontId = stack.findLast((sheet) => !sheet.isClosing)?.id
+
+  return stack.map(({ id, name, props, isClosing }) => {
+    const OpenSheet = SHEETS[name]
+    const isInFront = id === frontId
+    return (
+      <View
+        key={id}
+        aria-hidden={!isInFront}
+        style={[StyleSheet.absoluteFill, isInFront ? styles.inFront : styles.behind]}
+      >
+        <OwnSheetContext value={{ id, isClosing, isInFront }}>
+          <OpenSheet {...props} />
+        </OwnSheetContext>
+      </View>
+    )
+  })
+}

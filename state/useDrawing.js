@@ -1,0 +1,2 @@
+export const DrawingProvider = ({ children }) => children
+export const useDrawing = () => ({ isDrawing: false, draft: null })

@@ -1,0 +1,2 @@
+export const EntitlementProvider = ({ children }) => children
+export const useEntitlement = () => ({ isPro: false, allows: () => false })

@@ -1,0 +1,2 @@
+export const HeatMapProvider = ({ children }) => children
+export const useHeatMap = () => ({ isShowing: false })

@@ -1,0 +1,1 @@
+export const PlacesProvider = ({ children }) => children

@@ -1,0 +1,3 @@
+export const StructuresProvider = ({ children }) => children
+const NONE = { structures: [], activeStructures: [] }
+export const useStructures = () => NONE
