@@ -1,0 +1,116 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native'
+import { randomUUID } from 'node:crypto'
+import App from '../../App'
+import { createFakeBilling } from '../../dev/billing.fake'
+import { createFakeCasterSource } from '../../dev/casterSource.fake'
+import { createFakeClock } from '../../dev/clock.fake'
+import { createFakeFilePicker } from '../../dev/filePicker.fake'
+import { createFakeFiles } from '../../dev/files.fake'
+import { createFakeLocation } from '../../dev/location.fake'
+import FakeMapView from '../../dev/MapView.fake'
+import { createFakeNetwork } from '../../dev/network.fake'
+import { createFakeStorage, createMemoryStorage } from '../../dev/storage.fake'
+import { createAreaLibrary } from '../../services/AreaLibrary'
+import { createCasterSource } from '../../services/CasterSource'
+import DatePicker from '../../services/DatePicker'
+import { createGeocoder } from '../../services/Geocoder'
+import { rowsOf } from './stored'
+
+/** The map's size on a 390×844 phone. Whatever measures itself is told this size. */
+export const MAP_SIZE = { width: 390, height: 666 }
+
+const FRAME_MS = 50
+const DEVICE_PREFERENCES = { languageCodes: ['en'], units: 'metric', uses24HourClock: true }
+
+const measuredViews = new WeakSet()
+
+/** Jest lays nothing out, so each new view that asks for its size is given one. */
+function measureNewViews() {
+  const asksForSize = (view) => typeof view.type === 'string' && view.props.onLayout
+  for (const view of screen.UNSAFE_root.findAll(asksForSize)) {
+    if (measuredViews.has(view)) continue
+    measuredViews.add(view)
+    const event = { nativeEvent: { layout: { x: 0, y: 0, ...MAP_SIZE } }, persist() {} }
+    act(() => void view.props.onLayout(event))
+  }
+}
+
+/** Lets the app run for a while on Jest's fake timers. */
+export async function settle(durationMs = 1000) {
+  for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += FRAME_MS) {
+    await act(() => jest.advanceTimersByTimeAsync(FRAME_MS))
+    measureNewViews()
+  }
+}
+
+/**
+ * The services for one test. Any further option replaces the service of its name.
+ * @param {object} [options]
+ * @param {string} [options.now] the clock's start, in ISO form
+ * @param {object | string} [options.at] where the device is, 'denied' or 'unavailable'
+ * @param {object[]} [options.casters] served in place of the bundled areas
+ * @param {'lifetime' | 'subscription'} [options.owns] what the user has bought
+ * @param {object} [options.stored] the records in storage, by name
+ * @param {object} [options.preferences] the device's `languageCodes`, `units`, `uses24HourClock`
+ */
+export function createServices({
+  now = '2027-06-21T12:00:00+02:00',
+  at,
+  casters,
+  owns,
+  isOnline,
+  stored = {},
+  preferences,
+  storage = createFakeStorage(createMemoryStorage(rowsOf(stored))),
+  files = createFakeFiles(),
+  ...replacements
+} = {}) {
+  const areas = createAreaLibrary({ files })
+  const clock = createFakeClock(Date.parse(now))
+  const usePreferences = () => ({ ...DEVICE_PREFERENCES, ...preferences })
+  return {
+    MapView: FakeMapView,
+    DatePicker,
+    areas,
+    billing: createFakeBilling({ clock, storage: createMemoryStorage(), owns }),
+    casterSource: casters ? createFakeCasterSource(casters) : createCasterSource(areas),
+    clock,
+    device: { version: '1.2.3 (4)', newId: randomUUID, usePreferences },
+    filePicker: createFakeFilePicker(),
+    geocoder: createGeocoder(areas),
+    location: createFakeLocation(at),
+    network: createFakeNetwork(isOnline),
+    storage,
+    ...replacements,
+  }
+}
+
+async function launch(services) {
+  render(<App services={services} />)
+  await settle()
+  return services
+}
+
+/** Starts the real App with `createServices(options)`, lets it settle, and returns the services. */
+export function renderApp(options) {
+  jest.useFakeTimers({ doNotFake: ['performance', 'nextTick'] })
+  return launch(createServices(options))
+}
+
+/** Ends the app and starts it again on the same services. */
+export function relaunch(services) {
+  screen.unmount()
+  return launch(services)
+}
+
+/** Presses the control with this name, and lets the app settle. */
+export async function press(name, role = 'button') {
+  fireEvent.press(screen.getByRole(role, { name }))
+  await settle()
+}
+
+/** Puts text in the field with this label, and lets the app settle. */
+export async function typeInto(label, text) {
+  fireEvent.changeText(screen.getByLabelText(label), text)
+  await settle()
+}
