@@ -1,29 +1,14 @@
 // Sorts a file's features into what casts, what is searched for and what is left out.
 
 import { bboxOf, middleOf } from '../geo/Bbox'
-import { looksProjected, tidyPolygon, UNITS_PER_DEGREE } from './Footprints'
+import { looksProjected, tidyPolygon } from './Footprints'
 import { isOnGlobe, shapesOf } from './Geometry'
 import { parseLengthM, statedHeightOf } from './Heights'
+import { createIdMaker } from './Ids'
 import { isUnderground, kindOf } from './Kinds'
 import { createNameList } from './Names'
 import { forEachInSteps } from './Steps'
 import { crownAround, treeHeightOf } from './Trees'
-
-const toShortText = (degrees) => Math.round(degrees * UNITS_PER_DEGREE).toString(36)
-
-/**
- * Ids that another export of the same ground gives again, so that a corrected height stays with
- * its building: OpenStreetMap's, or else one made of the first corner.
- */
-function createIdMaker() {
-  const useCounts = new Map()
-  return (osmId, footprint) => {
-    const id = osmId ?? `at/${footprint[0][0].map(toShortText)}`
-    const useCount = (useCounts.get(id) ?? 0) + 1
-    useCounts.set(id, useCount)
-    return useCount === 1 ? id : `${id}#${useCount}`
-  }
-}
 
 function outlinesOf({ id, tags }, { polygons }, makeId) {
   const baseM = parseLengthM(tags.min_height) || 0

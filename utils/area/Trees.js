@@ -5,7 +5,7 @@ import { measuredHeightOf, parseLengthM } from './Heights'
 const DEFAULT_HEIGHT_M = 9
 const DEFAULT_CROWN_M = 5
 // Beyond these a value is in another unit, or a mistake.
-const MAX_HEIGHT_M = 120
+export const MAX_TREE_HEIGHT_M = 120
 const MIN_CROWN_M = 0.5
 const MAX_CROWN_M = 60
 const CROWN_KEYS = ['diameter_crown', 'crown_diameter', 'crown_width', 'crown_spread']
@@ -14,7 +14,7 @@ const CROWN_SIDES = 8
 /** A tree's `{heightM, heightFrom}`. */
 export function treeHeightOf(tags) {
   const heightM = measuredHeightOf(tags)
-  if (heightM && heightM <= MAX_HEIGHT_M) return { heightM, heightFrom: 'measured' }
+  if (heightM && heightM <= MAX_TREE_HEIGHT_M) return { heightM, heightFrom: 'measured' }
   return { heightM: DEFAULT_HEIGHT_M, heightFrom: 'default' }
 }
 

@@ -1,0 +1,63 @@
+// Areas that the user added. Each is a folder with a number for a name, the highest being the
+// newest. A folder only gets or loses its number in one rename, so wherever the app is stopped,
+// an area is either whole or absent.
+
+import { parseRecord, RECORD_FILE } from '../utils/area/AreaFolder'
+
+const ROOT = 'areas'
+const SCRATCH = 'unfinished'
+// A new name has a file of its own, so that a failed write can't harm the record.
+const NAME_FILE = 'name.txt'
+
+const pathOf = (...names) => [ROOT, ...names].join('/')
+
+/** Changes must be made one at a time. */
+export function createAddedAreas(files) {
+  const clearScratch = () => files.removeFolder(pathOf(SCRATCH))
+
+  async function numbersNewestFirst() {
+    const numbers = (await files.listFolder(ROOT)).map(Number).filter(Number.isInteger)
+    return numbers.sort((first, second) => second - first)
+  }
+
+  async function open(number) {
+    const record = parseRecord(await files.readText(pathOf(number, RECORD_FILE)))
+    const name = (await files.readText(pathOf(number, NAME_FILE))) || record.area.name
+    const readJson = async (file) => JSON.parse(await files.readText(pathOf(number, file)))
+    return { ...record, area: { ...record.area, name, isBundled: false }, number, readJson }
+  }
+
+  /** The folders, newest first. One that is damaged or from a newer release is left as it is. */
+  async function openAll() {
+    const outcomes = await Promise.allSettled((await numbersNewestFirst()).map(open))
+    const folders = outcomes.filter(({ value }) => value).map(({ value }) => value)
+    return { folders, hasUnreadable: folders.length < outcomes.length }
+  }
+
+  /** `beforeEachFile(share)` is awaited, and calls the whole thing off by throwing. */
+  async function add(areaFiles, areaName, beforeEachFile) {
+    const newFiles = [...areaFiles, { name: NAME_FILE, text: areaName }]
+    await clearScratch()
+    try {
+      for (const [index, { name, text }] of newFiles.entries()) {
+        await beforeEachFile(index / newFiles.length)
+        await files.writeText(pathOf(SCRATCH, name), text)
+      }
+      const [newest = 0] = await numbersNewestFirst()
+      await files.renameFolder(pathOf(SCRATCH), String(newest + 1))
+    } catch (error) {
+      await clearScratch()
+      throw error
+    }
+  }
+
+  async function remove({ number }) {
+    await clearScratch()
+    await files.renameFolder(pathOf(number), SCRATCH)
+    await clearScratch()
+  }
+
+  const rename = ({ number }, name) => files.writeText(pathOf(number, NAME_FILE), name)
+
+  return { openAll, add, rename, remove }
+}

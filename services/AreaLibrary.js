@@ -1,0 +1,110 @@
+import bundledFiles from '../assets/data/areas'
+import { layOutArea, RECORD_FILE } from '../utils/area/AreaFolder'
+import { stage } from '../utils/area/Steps'
+import { runInSlices } from '../utils/jobs/Slices'
+import { createAddedAreas } from './AddedAreas'
+
+// Of the time that adding an area takes. The rest is writing its files.
+const LAYOUT_SHARE = 0.8
+
+const letTouchesIn = () => new Promise((resolve) => setTimeout(resolve))
+
+function openBundled(loaders) {
+  const record = loaders[RECORD_FILE]()
+  const readJson = async (file) => loaders[file]()
+  return { ...record, area: { ...record.area, isBundled: true }, readJson }
+}
+
+// The same content can be there twice: added again, or added though it is bundled.
+const isNewestWithItsId = ({ area }, index, folders) =>
+  folders.findIndex((folder) => folder.area.id === area.id) === index
+
+/** The areas that have building or tree data: those added, newest first, then those bundled. */
+export function createAreaLibrary({ files }) {
+  const added = createAddedAreas(files)
+  let opened = null
+  let lastChange = Promise.resolve()
+
+  function openAdded() {
+    opened ??= added.openAll().catch(() => {
+      // The bundled areas go on working, and the next call tries again.
+      opened = null
+      return { folders: [], hasUnreadable: true }
+    })
+    return opened
+  }
+
+  async function openFolders() {
+    const { folders } = await openAdded()
+    return [...folders, ...bundledFiles.map(openBundled)].filter(isNewestWithItsId)
+  }
+
+  /** Runs `change` on the added folders that have this id, once earlier changes have ended. */
+  function changeAdded(areaId, change) {
+    const run = async () => {
+      const { folders } = await openAdded()
+      return change(folders.filter(({ area }) => area.id === areaId))
+    }
+    lastChange = lastChange.then(run, run).finally(() => {
+      opened = null
+    })
+    return lastChange
+  }
+
+  async function removeAll(folders) {
+    for (const folder of folders) await added.remove(folder)
+  }
+
+  async function list() {
+    return (await openFolders()).map(({ area }) => area)
+  }
+
+  async function loadNames(areaId) {
+    const folder = (await openFolders()).find(({ area }) => area.id === areaId)
+    const names = { addresses: [], spots: [] }
+    for (const file of folder?.nameFiles ?? []) {
+      const { addresses, spots } = await folder.readJson(file)
+      names.addresses.push(...addresses)
+      names.spots.push(...spots)
+    }
+    return names
+  }
+
+  function rename(areaId, name) {
+    return changeAdded(areaId, ([newest]) => added.rename(newest, name))
+  }
+
+  /**
+   * Keeps what `readAreaFile` found, and resolves with its area. Content that was added before
+   * becomes the newest again, under the name that it had.
+   */
+  async function add(content, { name, onProgress, signal }) {
+    const steps = stage(0, LAYOUT_SHARE, layOutArea(content, { name }))
+    const { record, files: newFiles } = await runInSlices(steps, { onProgress, signal })
+
+    async function beforeEachFile(share) {
+      onProgress?.(LAYOUT_SHARE + share * (1 - LAYOUT_SHARE))
+      await letTouchesIn()
+      if (signal?.aborted) throw new Error('Adding the area was cancelled')
+    }
+
+    return changeAdded(record.area.id, async (earlierCopies) => {
+      const keptName = earlierCopies[0]?.area.name ?? name
+      await added.add(newFiles, keptName, beforeEachFile)
+      await removeAll(earlierCopies)
+      return { ...record.area, name: keptName, isBundled: false }
+    })
+  }
+
+  return {
+    list,
+    loadNames,
+    add,
+    rename,
+    remove: (areaId) => changeAdded(areaId, removeAll),
+    /** Whether an added area could not be opened, and so is missing from the list. */
+    hasUnreadable: async () => (await openAdded()).hasUnreadable,
+    /** Each area with its tiles, for the CasterSource: `{area, tiles: [{file, bbox}], readJson(file)}`. */
+    openFolders,
+  }
+}
