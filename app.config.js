@@ -15,6 +15,20 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
   backgroundColor: BACKGROUND,
+  icon: './assets/icon.png',
+  locales: {
+    fr: {
+      ios: {
+        NSLocationWhenInUseUsageDescription:
+          'Shadehour montre le soleil et les ombres là où vous êtes.',
+      },
+    },
+    es: {
+      ios: {
+        NSLocationWhenInUseUsageDescription: 'Shadehour muestra el sol y las sombras donde estás.',
+      },
+    },
+  },
   ios: {
     bundleIdentifier: 'app.shadehour',
     buildNumber: '1',
@@ -23,6 +37,11 @@ module.exports = {
   android: {
     package: 'app.shadehour',
     versionCode: 1,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: BACKGROUND,
+    },
     // Libraries ask for these by default. The document picker needs none of them.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
@@ -31,7 +50,10 @@ module.exports = {
     ],
   },
   plugins: [
-    ['expo-splash-screen', { backgroundColor: BACKGROUND }],
+    [
+      'expo-splash-screen',
+      { image: './assets/splash-icon.png', imageWidth: 120, backgroundColor: BACKGROUND },
+    ],
     ['expo-localization', { supportedLocales: ['en', 'fr', 'es'] }],
     [
       'expo-location',
