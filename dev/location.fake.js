@@ -1,7 +1,7 @@
 import { location } from '../services/location'
 
-/** An open square in the bundled part of Berlin. */
-export const BERLIN = { lat: 52.5219, lon: 13.4132 }
+/** The Lustgarten, in the bundled part of Berlin. */
+export const BERLIN = { lat: 52.5188, lon: 13.3999 }
 
 /** `whereabouts` is a `{lat, lon}` point, 'denied', 'unavailable', or 'device' for the real one. */
 export function createFakeLocation(startingWhereabouts = BERLIN) {

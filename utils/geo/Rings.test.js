@@ -1,0 +1,25 @@
+import { centroidOf, polygonContains, signedAreaOf } from './Rings'
+
+const SQUARE = [0, 0, 10, 0, 10, 10, 0, 10]
+const COURTYARD = [1, 1, 1, 6, 5, 6, 5, 1]
+
+test('an anticlockwise ring has a positive area', () => {
+  expect(signedAreaOf(SQUARE)).toBe(100)
+})
+
+test('a clockwise ring has a negative area', () => {
+  expect(signedAreaOf(COURTYARD)).toBe(-20)
+})
+
+test('a courtyard pushes the centroid away from itself', () => {
+  // (100 × (5, 5) − 20 × (3, 3.5)) ÷ 80
+  expect(centroidOf([SQUARE, COURTYARD])).toEqual({ x: 5.5, y: 5.375 })
+})
+
+test.each([
+  ['between the walls', 8, 8, true],
+  ['in the courtyard', 3, 3, false],
+  ['outside, level with a corner', -1, 10, false],
+])('a point %s is inside: %d, %d → %s', (_, x, y, isInside) => {
+  expect(polygonContains([SQUARE, COURTYARD], x, y)).toBe(isInside)
+})
