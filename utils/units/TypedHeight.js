@@ -1,4 +1,4 @@
-import { toMetres } from './Length'
+import { toDisplayLength, toMetres } from './Length'
 
 export const MAX_HEIGHT_M = 500
 
@@ -21,4 +21,9 @@ export function parseHeight(text, units) {
   const heightM = toMetres(Number(typed.replace(',', '.')), units)
   if (typed.startsWith('-') || heightM > MAX_HEIGHT_M) return { status: 'outOfRange' }
   return { status: 'ok', heightM }
+}
+
+/** A stored height as the text that a height field starts with. */
+export function toTypedHeight(heightM, units) {
+  return String(Number(toDisplayLength(heightM, units).value.toFixed(2)))
 }
