@@ -1,3 +1,53 @@
-export default function AreasScreen() {
-  return null
+import { useTranslation } from 'react-i18next'
+import AreaRow from '../components/areas/AreaRow'
+import FooterButton from '../components/areas/FooterButton'
+import ProblemCard from '../components/areas/ProblemCard'
+import CardGroup from '../components/controls/CardGroup'
+import Page, { PageBody } from '../components/controls/Page'
+import Typography from '../components/controls/Typography'
+import { useAreas } from '../state/useAreas'
+import { useCameraActions } from '../state/useCamera'
+import { useFormat } from '../state/useFormat'
+import { useSheet } from '../state/useSheet'
+
+/** Where there are shadows: the areas that the user added, then the bundled ones. */
+export default function AreasScreen({ navigation }) {
+  const { t } = useTranslation('areas')
+  const { areas, hasUnreadable } = useAreas()
+  const { flyTo } = useCameraActions()
+  const { openSheet } = useSheet()
+  const format = useFormat()
+  const added = areas.filter(({ isBundled }) => !isBundled)
+  const bundled = areas.filter(({ isBundled }) => isBundled)
+
+  function showOnMap({ center }) {
+    navigation.popTo('Map')
+    flyTo(center)
+  }
+
+  const renderRow = (area) => (
+    <AreaRow
+      key={area.id}
+      area={area}
+      format={format}
+      onOpen={() => showOnMap(area)}
+      onEdit={() => openSheet('renameArea', { area })}
+    />
+  )
+
+  return (
+    <Page title={t('title')} onBack={navigation.goBack}>
+      <PageBody>
+        <Typography tone='soft' className='px-1 leading-5'>
+          {t('intro')}
+        </Typography>
+        {hasUnreadable && (
+          <ProblemCard cause={t('unreadable.cause')} remedy={t('unreadable.remedy')} />
+        )}
+        {added.length > 0 && <CardGroup title={t('added')}>{added.map(renderRow)}</CardGroup>}
+        <CardGroup title={t('bundled')}>{bundled.map(renderRow)}</CardGroup>
+      </PageBody>
+      <FooterButton icon='add' label={t('add')} onPress={() => navigation.navigate('AddArea')} />
+    </Page>
+  )
 }

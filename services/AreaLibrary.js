@@ -2,6 +2,7 @@ import bundledFiles from '../assets/data/areas'
 import { layOutArea, RECORD_FILE } from '../utils/area/AreaFolder'
 import { stage } from '../utils/area/Steps'
 import { runInSlices } from '../utils/jobs/Slices'
+import { createTurns } from '../utils/jobs/Turns'
 import { createAddedAreas } from './AddedAreas'
 
 // Of the time that adding an area takes. The rest is writing its files.
@@ -22,8 +23,8 @@ const isNewestWithItsId = ({ area }, index, folders) =>
 /** The areas that have building or tree data: those added, newest first, then those bundled. */
 export function createAreaLibrary({ files }) {
   const added = createAddedAreas(files)
+  const inTurn = createTurns()
   let opened = null
-  let lastChange = Promise.resolve()
 
   function openAdded() {
     opened ??= added.openAll().catch(() => {
@@ -41,14 +42,14 @@ export function createAreaLibrary({ files }) {
 
   /** Runs `change` on the added folders that have this id, once earlier changes have ended. */
   function changeAdded(areaId, change) {
-    const run = async () => {
+    return inTurn(async () => {
       const { folders } = await openAdded()
-      return change(folders.filter(({ area }) => area.id === areaId))
-    }
-    lastChange = lastChange.then(run, run).finally(() => {
-      opened = null
+      try {
+        return await change(folders.filter(({ area }) => area.id === areaId))
+      } finally {
+        opened = null
+      }
     })
-    return lastChange
   }
 
   async function removeAll(folders) {

@@ -3,6 +3,7 @@ import { mapInSteps } from '../utils/area/Steps'
 import { decodeTile } from '../utils/area/Tiles'
 import { bboxesOverlap, bboxOf } from '../utils/geo/Bbox'
 import { runInSlices } from '../utils/jobs/Slices'
+import { createTurns } from '../utils/jobs/Turns'
 
 // Kept beyond those of the latest load: enough for a pan back, or a saved place in another town.
 const SPARE_TILE_COUNT = 64
@@ -14,7 +15,7 @@ const SPARE_TILE_COUNT = 64
 export function createCasterSource(areas) {
   // A Map lists its keys in the order that they were set: here, the longest unused comes first.
   const tilesInMemory = new Map()
-  let lastLoad = Promise.resolve()
+  const inTurn = createTurns()
 
   /** An area's tiles in the box as `{key, rows}`, without rows for those in memory. */
   async function readTiles({ area, tiles, readJson }, bbox) {
@@ -52,7 +53,7 @@ export function createCasterSource(areas) {
     return merged
   }
 
-  async function loadNow(bbox) {
+  async function load(bbox) {
     const folders = await areas.openFolders()
     const tilesByArea = await Promise.all(folders.map((folder) => readTiles(folder, bbox)))
     const casters = await runInSlices(collectCasters(tilesByArea, bbox))
@@ -61,12 +62,6 @@ export function createCasterSource(areas) {
     return casters
   }
 
-  return {
-    // Loads take turns, so that two never read the same tile or drop one that the other needs.
-    load(bbox) {
-      const start = () => loadNow(bbox)
-      lastLoad = lastLoad.then(start, start)
-      return lastLoad
-    },
-  }
+  // Loads take turns, so that two never read the same tile or drop one that the other needs.
+  return { load: (bbox) => inTurn(() => load(bbox)) }
 }

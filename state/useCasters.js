@@ -1,17 +1,59 @@
-import { useQuery } from '@tanstack/react-query'
+import { useQuery, useQueryClient } from '@tanstack/react-query'
+import { createCasterCache } from '../utils/area/CasterCache'
+import { useGestureActivity } from './useGestureActivity'
 import { useServices } from './useServices'
 
-/** The buildings and trees in a box, as react-query's result. A null box loads nothing. */
+const CASTERS_KEY = 'casters'
+
+// All who load casters share one cache, so that their writes take turns.
+const cachesByStorage = new WeakMap()
+
+function cacheIn(storage) {
+  if (!cachesByStorage.has(storage)) cachesByStorage.set(storage, createCasterCache(storage))
+  return cachesByStorage.get(storage)
+}
+
+/**
+ * The buildings and trees in a box, as react-query's result. A null box loads nothing.
+ * When the source fails, they come from the cache if it has them.
+ */
 export function useCasters(bbox) {
-  const { casterSource } = useServices()
+  const { casterSource, storage } = useServices()
+  const { isActive } = useGestureActivity()
+
+  async function load() {
+    try {
+      const casters = await casterSource.load(bbox)
+      cacheIn(storage).remember(bbox, casters, { isPaused: isActive })
+      return casters
+    } catch (error) {
+      const cached = await cacheIn(storage).recall(bbox)
+      if (!cached) throw error
+      return cached
+    }
+  }
+
   return useQuery({
-    queryKey: ['casters', bbox],
-    queryFn: () => casterSource.load(bbox),
+    queryKey: [CASTERS_KEY, bbox],
+    queryFn: load,
     enabled: bbox !== null,
+    // The data is on the device, but react-query would wait for a network.
     networkMode: 'always',
+    // Comparing thousands of footprints takes longer than loading them.
     structuralSharing: false,
     staleTime: Infinity,
+    // The source keeps recent tiles in memory itself, within a bound.
     gcTime: 0,
     retry: false,
   })
+}
+
+/** Gives a function that drops every loaded and cached caster, for when the areas change. */
+export function useForgetCasters() {
+  const { storage } = useServices()
+  const queryClient = useQueryClient()
+  return () => {
+    cacheIn(storage).clear()
+    queryClient.resetQueries({ queryKey: [CASTERS_KEY] })
+  }
 }

@@ -2,9 +2,10 @@
 // highest point, so a tower's outline, cast as it is, would be a block as wide as its base.
 
 import { bboxOf } from '../geo/Bbox'
+import { innerPointOf } from '../geo/InnerPoint'
 import { polygonContains } from '../geo/Rings'
 import { indexFootprints } from './FootprintIndex'
-import { innerPointOf, ringsOf } from './Footprints'
+import { ringsOf } from './Footprints'
 import { createHeightEstimator } from './HeightEstimates'
 import { forEachInSteps, mapInSteps, stage } from './Steps'
 

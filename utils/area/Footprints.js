@@ -1,10 +1,9 @@
 // A footprint is a GeoJSON Polygon's coordinates. The metres here are rough, within 1%: they
 // only choose which corners to keep and compare sizes. No kept corner moves.
 
-import earcut from 'earcut'
 import simplify from 'simplify-js'
 import { toRadians, wrapLongitude } from '../geo/Angles'
-import { centroidOf, polygonContains, signedAreaOf } from '../geo/Rings'
+import { signedAreaOf } from '../geo/Rings'
 import { isOnGlobe } from './Geometry'
 
 export const METRES_PER_DEGREE = 111195
@@ -72,23 +71,4 @@ export function looksProjected(positions) {
 /** A footprint as the flat rings of utils/geo/Rings.js, with longitude for x and latitude for y. */
 export function ringsOf(footprint) {
   return footprint.map((ring) => ring.slice(1).flat())
-}
-
-/** A point `{x, y}` within the walls, which the centroid of a U or a ring is not. */
-export function innerPointOf(rings) {
-  const centroid = centroidOf(rings)
-  if (polygonContains(rings, centroid.x, centroid.y)) return centroid
-
-  const flat = rings.flat()
-  const holeStarts = rings.slice(1).map((_, hole) => rings.slice(0, hole + 1).flat().length / 2)
-  const corners = earcut(flat, holeStarts).flatMap((corner) => [
-    flat[2 * corner],
-    flat[2 * corner + 1],
-  ])
-  let largest = corners.slice(0, 6)
-  for (let start = 6; start < corners.length; start += 6) {
-    const triangle = corners.slice(start, start + 6)
-    if (Math.abs(signedAreaOf(triangle)) > Math.abs(signedAreaOf(largest))) largest = triangle
-  }
-  return centroidOf([largest])
 }

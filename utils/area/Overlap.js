@@ -1,8 +1,9 @@
 // Two data sets draw the same building a little differently, and rarely give it the same id.
 
+import { innerPointOf } from '../geo/InnerPoint'
 import { polygonContains } from '../geo/Rings'
 import { indexFootprints } from './FootprintIndex'
-import { innerPointOf, ringsOf } from './Footprints'
+import { ringsOf } from './Footprints'
 import { forEachInSteps } from './Steps'
 
 function standsIn(rings, otherRings) {
