@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next'
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native'
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native'
 import Modal from 'react-native-modal'
 import { useReducedMotion } from 'react-native-reanimated'
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context'
 import DiscButton from '../controls/DiscButton'
 import IconDisc from '../controls/IconDisc'
 import Typography from '../controls/Typography'
-import { colors } from '../theme'
 
 const SLIDE_MS = 220
 // The library reads a duration of 0 as "use the default".
@@ -46,14 +45,13 @@ export default function SheetFrame({
       coverScreen={false}
       deviceWidth={frame.width}
       deviceHeight={frame.height}
-      backdropColor={colors.backdrop}
+      customBackdrop={<Pressable aria-hidden className='flex-1 bg-backdrop' onPress={onDismiss} />}
       backdropOpacity={showsMap ? 0.1 : 1}
       animationInTiming={durationMs}
       animationOutTiming={durationMs}
       backdropTransitionInTiming={durationMs}
       backdropTransitionOutTiming={durationMs}
       useNativeDriver
-      onBackdropPress={onDismiss}
       onBackButtonPress={takesBackButton ? onDismiss : null}
       onModalHide={onHidden}
       style={styles.modal}
