@@ -29,9 +29,9 @@ export function createAddedAreas(files) {
 
   /** The folders, newest first. One that is damaged or from a newer release is left as it is. */
   async function openAll() {
-    const outcomes = await Promise.allSettled((await numbersNewestFirst()).map(open))
-    const folders = outcomes.filter(({ value }) => value).map(({ value }) => value)
-    return { folders, hasUnreadable: folders.length < outcomes.length }
+    const numbers = await numbersNewestFirst()
+    const opened = await Promise.all(numbers.map((number) => open(number).catch(() => null)))
+    return { folders: opened.filter(Boolean), hasUnreadable: opened.includes(null) }
   }
 
   /** `beforeEachFile(share)` is awaited, and calls the whole thing off by throwing. */
