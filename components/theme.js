@@ -60,7 +60,6 @@ export const uvColors = {
 /** What is drawn on the map. */
 export const mapColors = {
   blank: '#e8eaed',
-  shadow: '#172554',
   night: 'rgba(15,23,42,0.6)',
   roof: '#fafaf9',
   roofEdge: '#a8a29e',
@@ -73,9 +72,28 @@ export const mapColors = {
   erased: colors.danger,
   highlight: '#f97316',
   hatch: '#71717a',
+  rim: 'rgba(9,9,11,0.6)',
 }
 
-export const shadowOpacity = { map: 0.4, satellite: 0.55 }
+const SATELLITE_SHADOW = 'rgba(23,37,84,0.6)'
+
+/** Shadows, and their casters from above. Over a photo, casters are outlines so that it shows. */
+export const casterLooks = {
+  map: {
+    shadow: 'rgba(30,48,110,0.42)',
+    edgeWidthPt: 0.6,
+    building: { fill: mapColors.roof, edge: mapColors.roofEdge },
+    canopy: { fill: mapColors.tree, edge: mapColors.treeEdge },
+    structure: { fill: mapColors.drawing, edge: mapColors.drawingEdge },
+  },
+  satellite: {
+    shadow: SATELLITE_SHADOW,
+    edgeWidthPt: 1,
+    building: { fill: 'transparent', edge: 'rgba(255,255,255,0.85)' },
+    canopy: { fill: SATELLITE_SHADOW, edge: '#a3e635' },
+    structure: { fill: 'rgba(16,185,129,0.45)', edge: mapColors.drawing },
+  },
+}
 
 /** No sun to most sun. Lightness rises all the way, so it reads without colour vision. */
 export const heatRamp = ['#2e1065', '#7e22a8', '#cc4778', '#f89540', '#fde725']

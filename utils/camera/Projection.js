@@ -54,18 +54,23 @@ export function farEdgeYOf({ tiltDeg }, { heightPt, focalLengthPt }) {
   return Math.max(0, heightPt / 2 - horizonAboveCenterPt * (1 - 1 / FARTHEST_DEPTH))
 }
 
-/** The offset on the flat map under a screen position, no farther than the view's far edge. */
-export function screenToOffset(camera, viewport, { x, y }) {
-  const tiltRad = toRadians(camera.tiltDeg)
-  const headingRad = toRadians(camera.headingDeg)
-  const aboveCenterPt = viewport.heightPt / 2 - Math.max(y, farEdgeYOf(camera, viewport))
-  const depth = 1 / (1 - (aboveCenterPt * Math.tan(tiltRad)) / viewport.focalLengthPt)
-  const rightPt = (x - viewport.widthPt / 2) * depth
-  const aheadPt = (aboveCenterPt * depth) / Math.cos(tiltRad)
+/** The offset on the flat map that lies to the camera's right and ahead of it. */
+export function offsetFacing({ headingDeg }, { rightPt, aheadPt }) {
+  const headingRad = toRadians(headingDeg)
   return {
     eastPt: rightPt * Math.cos(headingRad) + aheadPt * Math.sin(headingRad),
     northPt: aheadPt * Math.cos(headingRad) - rightPt * Math.sin(headingRad),
   }
+}
+
+/** The offset on the flat map under a screen position, no farther than the view's far edge. */
+export function screenToOffset(camera, viewport, { x, y }) {
+  const tiltRad = toRadians(camera.tiltDeg)
+  const aboveCenterPt = viewport.heightPt / 2 - Math.max(y, farEdgeYOf(camera, viewport))
+  const depth = 1 / (1 - (aboveCenterPt * Math.tan(tiltRad)) / viewport.focalLengthPt)
+  const rightPt = (x - viewport.widthPt / 2) * depth
+  const aheadPt = (aboveCenterPt * depth) / Math.cos(tiltRad)
+  return offsetFacing(camera, { rightPt, aheadPt })
 }
 
 /** Where a `{lat, lon}` shows, or null when it is behind the camera or too far. */

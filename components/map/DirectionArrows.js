@@ -1,0 +1,85 @@
+import { View } from 'react-native'
+import Svg, { Circle, G, Path } from 'react-native-svg'
+import { toDegrees } from '../../utils/geo/Angles'
+import Typography from '../controls/Typography'
+import { colors, mapColors } from '../theme'
+
+const SIZE_PT = 220
+const LABEL_BOX = { width: 120, height: 40 }
+// A dark rim keeps a line readable on roofs, shadows and photos alike.
+const RIM_PT = 2
+
+const LOOKS = {
+  sun: { color: colors.sun, widthPt: 3.5, headPt: 11, tone: 'ink', labelClass: 'bg-sun' },
+  sunrise: { color: colors.sunrise, widthPt: 2, headPt: 8, labelClass: 'bg-floating' },
+  sunset: { color: colors.sunset, widthPt: 2, headPt: 8, labelClass: 'bg-floating' },
+}
+
+function Arrow({ kind, tip }) {
+  const { color, widthPt, headPt } = LOOKS[kind]
+  const lengthPt = Math.hypot(tip.x, tip.y) - widthPt
+  const neckPt = lengthPt - headPt
+  const path = `M8 0 H${neckPt} M${lengthPt} 0 L${neckPt} ${-headPt / 2.5} v${headPt / 1.25} Z`
+  return (
+    <G
+      transform={`rotate(${toDegrees(Math.atan2(tip.y, tip.x)).toFixed(2)})`}
+      strokeLinecap='round'
+      strokeLinejoin='round'
+    >
+      <Path d={path} fill='none' stroke={mapColors.rim} strokeWidth={widthPt + RIM_PT} />
+      <Path d={path} fill={color} stroke={color} strokeWidth={widthPt} />
+    </G>
+  )
+}
+
+function ArrowLabel({ kind, label, description, labelCenter }) {
+  const { tone, labelClass } = LOOKS[kind]
+  const transform = [{ translateX: labelCenter.x }, { translateY: labelCenter.y }]
+  return (
+    <View className='absolute items-center justify-center' style={[LABEL_BOX, { transform }]}>
+      <View className={`rounded-full px-2 py-0.5 ${labelClass}`}>
+        <Typography
+          variant='caption'
+          tone={tone}
+          isCompact
+          aria-label={description}
+          className='font-bold'
+        >
+          {label}
+        </Typography>
+      </View>
+    </View>
+  )
+}
+
+/** An open ring, so that the sun or shade at the very centre shows through. */
+function Crosshair() {
+  return (
+    <G fill='none'>
+      <Circle r={7.5} stroke={colors.white} strokeWidth={5} />
+      <Circle r={7.5} stroke={colors.ink} strokeWidth={2.5} />
+      <Circle r={1.5} fill={colors.ink} />
+    </G>
+  )
+}
+
+/** The crosshair in the middle of its parent, with arrows from `layOutArrows` and their labels. */
+export default function DirectionArrows({ arrows }) {
+  return (
+    <View pointerEvents='none' className='absolute inset-0 items-center justify-center'>
+      <Svg
+        width={SIZE_PT}
+        height={SIZE_PT}
+        viewBox={`${-SIZE_PT / 2} ${-SIZE_PT / 2} ${SIZE_PT} ${SIZE_PT}`}
+      >
+        {[...arrows].reverse().map(({ kind, tip }) => (
+          <Arrow key={kind} kind={kind} tip={tip} />
+        ))}
+        <Crosshair />
+      </Svg>
+      {arrows.map((arrow) => (
+        <ArrowLabel key={arrow.kind} {...arrow} />
+      ))}
+    </View>
+  )
+}

@@ -1,0 +1,71 @@
+// A prism seen from straight above, as triangles. Skia draws those far faster than paths, and cuts
+// them correctly where they pass behind a tilted camera.
+
+import earcut from 'earcut'
+
+// A sharp corner's outline would otherwise reach out in a long spike.
+const BLUNTEST_MITRE = 0.4
+
+const meshesByPrism = new WeakMap()
+
+/** A flat ring as a list of `{x, y}`. */
+export function cornersOf(ring) {
+  const corners = []
+  for (let at = 0; at < ring.length; at += 2) corners.push({ x: ring[at], y: ring[at + 1] })
+  return corners
+}
+
+function triangulate({ rings }) {
+  const corners = rings.flatMap(cornersOf)
+  let cornerCount = 0
+  const holeStarts = rings.slice(0, -1).map((ring) => (cornerCount += ring.length / 2))
+  return { corners, indices: earcut(rings.flat(), holeStarts) }
+}
+
+/** The footprint as `{corners, indices}`: every ring's corners, and three indices to a triangle. */
+export function footprintMeshOf(prism) {
+  if (!meshesByPrism.has(prism)) meshesByPrism.set(prism, triangulate(prism))
+  return meshesByPrism.get(prism)
+}
+
+/** The prisms' footprints as `{x, y}` points, three to a triangle. */
+export function footprintTrianglesOf(prisms) {
+  const points = []
+  for (const prism of prisms) {
+    const { corners, indices } = footprintMeshOf(prism)
+    for (const index of indices) points.push(corners[index])
+  }
+  return points
+}
+
+/** The unit vector out of the wall between two corners, into the open air on its right. */
+export function outwardOf(from, to) {
+  const lengthM = Math.hypot(to.x - from.x, to.y - from.y) || 1
+  return { x: (to.y - from.y) / lengthM, y: (from.x - to.x) / lengthM }
+}
+
+/** A closed band that zigzags outside, inside. Its ends come twice, to part it from the next. */
+function appendBand(strip, corners, widthM) {
+  const outwards = corners.map((corner, at) => outwardOf(corners.at(at - 1), corner))
+  const start = strip.length
+  corners.forEach(({ x, y }, at) => {
+    const before = outwards[at]
+    const after = outwards[(at + 1) % corners.length]
+    const straightness = Math.max(BLUNTEST_MITRE, 1 + before.x * after.x + before.y * after.y)
+    const reachX = ((before.x + after.x) / straightness) * (widthM / 2)
+    const reachY = ((before.y + after.y) / straightness) * (widthM / 2)
+    const outside = { x: x + reachX, y: y + reachY }
+    if (at === 0) strip.push(outside)
+    strip.push(outside, { x: x - reachX, y: y - reachY })
+  })
+  strip.push(strip[start], strip[start + 2], strip[start + 2])
+}
+
+/** Lines `widthM` wide along all the prisms' walls, as one triangle strip. */
+export function outlineStripOf(prisms, widthM) {
+  const strip = []
+  for (const { rings } of prisms) {
+    for (const ring of rings) appendBand(strip, cornersOf(ring), widthM)
+  }
+  return strip
+}

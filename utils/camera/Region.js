@@ -1,0 +1,41 @@
+// Overlays are prepared for more ground than the view shows, so that a pan only changes a matrix.
+
+import { metresPerPointAt, visibleBoundsOf } from './Ground'
+import { isTooFarForShadows } from './Views'
+
+const MARGIN_PT = 120
+// Line widths and detail are chosen for one zoom, and look wrong beyond this.
+const ZOOM_LEEWAY = 0.6
+
+function regionAround({ camera, viewport }, frame) {
+  const metresPerPoint = metresPerPointAt(camera)
+  const marginM = MARGIN_PT * metresPerPoint
+  const { minX, minY, maxX, maxY } = visibleBoundsOf(camera, viewport, frame)
+  const bounds = {
+    minX: minX - marginM,
+    minY: minY - marginM,
+    maxX: maxX + marginM,
+    maxY: maxY + marginM,
+  }
+  return { bounds, metresPerPoint, zoom: camera.zoom }
+}
+
+function servesView({ bounds, zoom }, { camera, viewport }, frame) {
+  const { minX, minY, maxX, maxY } = visibleBoundsOf(camera, viewport, frame)
+  const holdsView =
+    minX >= bounds.minX && minY >= bounds.minY && maxX <= bounds.maxX && maxY <= bounds.maxY
+  return holdsView && Math.abs(camera.zoom - zoom) <= ZOOM_LEEWAY
+}
+
+/**
+ * @returns `(view) => {bounds, metresPerPoint}` in the frame's metres, which is the same object
+ *   for as long as it serves the view, and null when the view is too wide for shadows
+ */
+export function createRegionTracker(frame) {
+  let region = null
+  return (view) => {
+    if (isTooFarForShadows(view.camera)) region = null
+    else if (!region || !servesView(region, view, frame)) region = regionAround(view, frame)
+    return region
+  }
+}

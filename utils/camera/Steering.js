@@ -1,0 +1,102 @@
+// Decides what fingers on the map mean. A drag, a pinch and a twist all report at once, and no hand
+// does just one, so each must go a little way before it counts, and a tilt shuts out the others.
+
+import { toDegrees } from '../geo/Angles'
+import { glideFrom, zoomStepAt } from './Motions'
+import { panBetween, tiltBy, turnAbout, zoomAbout } from './Moves'
+import { createTapSorter } from './Taps'
+
+const PINCH_SLOP_ZOOM_LEVELS = 0.08
+const TWIST_SLOP_DEG = 12
+const TILT_DEG_PER_PT = 0.3
+const ZOOM_LEVELS_PER_PT = 0.0125
+const GLIDE_MIN_SPEED_PT_PER_S = 250
+
+/**
+ * The handlers for gesture-handler's events, which move a camera rig.
+ * `onTap` and `onLongPress` get a screen position.
+ */
+export function createSteering(rig, { onTap, onLongPress }) {
+  const taps = createTapSorter({ onTap, onDoubleTap: (position) => zoomStep(1, position) })
+  // A drag that follows a tap zooms, for a hand that holds the phone too.
+  let followsTap = false
+  let dragKind = null
+  let isZooming = false
+  let isTurning = false
+  // Fingers that leave a pinch one after the other look like a fling.
+  let mayGlide = false
+
+  function kindOfDrag({ numberOfPointers, velocityX, velocityY }) {
+    if (numberOfPointers === 1) return followsTap ? 'zoom' : 'pan'
+    const isUpOrDown = Math.abs(velocityY) > Math.abs(velocityX)
+    return isUpOrDown && !isZooming && !isTurning ? 'tilt' : 'pan'
+  }
+
+  function center() {
+    const { widthPt, heightPt } = rig.getView().viewport
+    return { x: widthPt / 2, y: heightPt / 2 }
+  }
+
+  function zoomStep(zoomLevels, position = center()) {
+    rig.play(zoomStepAt(rig.getView(), position, zoomLevels))
+  }
+
+  function cameraAfterDrag({ x, y, changeX, changeY }) {
+    const view = rig.getView()
+    if (dragKind === 'tilt') return tiltBy(view, -changeY * TILT_DEG_PER_PT)
+    if (dragKind === 'zoom') return zoomAbout(view, center(), changeY * ZOOM_LEVELS_PER_PT)
+    return panBetween(view, { x: x - changeX, y: y - changeY }, { x, y })
+  }
+
+  return {
+    zoomStep,
+    tap: ({ x, y }) => taps.add({ x, y }),
+    longPress: ({ x, y }) => onLongPress({ x, y }),
+
+    touch(event) {
+      followsTap = taps.isWaitingAt(event)
+      rig.stopGlide()
+    },
+    startDrag(event) {
+      // A waiting tap means the ground that is under it now.
+      if (followsTap) taps.drop()
+      else taps.deliver()
+      dragKind = kindOfDrag(event)
+      mayGlide = dragKind === 'pan'
+      rig.hold()
+    },
+    drag: (event) => rig.moveTo(cameraAfterDrag(event)),
+    endDrag({ velocityX, velocityY }, wasLifted) {
+      const isFast = Math.hypot(velocityX, velocityY) >= GLIDE_MIN_SPEED_PT_PER_S
+      if (wasLifted && mayGlide && isFast) {
+        rig.play(glideFrom(rig.getView(), { x: velocityX, y: velocityY }))
+      }
+      dragKind = null
+      rig.release()
+    },
+
+    startPinch: rig.hold,
+    pinch({ scale, scaleChange, focalX, focalY }) {
+      isZooming ||= Math.abs(Math.log2(scale)) > PINCH_SLOP_ZOOM_LEVELS
+      if (!isZooming || dragKind === 'tilt') return
+      mayGlide = false
+      rig.moveTo(zoomAbout(rig.getView(), { x: focalX, y: focalY }, Math.log2(scaleChange)))
+    },
+    endPinch() {
+      isZooming = false
+      rig.release()
+    },
+
+    startTwist: rig.hold,
+    twist({ rotation, rotationChange, anchorX, anchorY }) {
+      isTurning ||= Math.abs(toDegrees(rotation)) > TWIST_SLOP_DEG
+      if (!isTurning || dragKind === 'tilt') return
+      mayGlide = false
+      rig.moveTo(turnAbout(rig.getView(), { x: anchorX, y: anchorY }, toDegrees(rotationChange)))
+    },
+    endTwist() {
+      isTurning = false
+      rig.release()
+    },
+  }
+}

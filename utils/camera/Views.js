@@ -1,0 +1,41 @@
+// The three view modes, and the camera as the stored ViewState holds it.
+
+import { metresPerPointAt } from './Ground'
+import { limitCamera, MIN_ZOOM, STREET_ZOOM } from './Limits'
+
+export const VIEW_MODES = ['2d', '3d', 'satellite']
+
+// Europe and Africa, which has most of the bundled areas in sight.
+const WORLD_VIEW = { lat: 35, lon: 12, zoom: MIN_ZOOM + 1 }
+const TILT_3D_DEG = 50
+// Farther out a street is a few points wide, and a view holds too many buildings to draw in a frame.
+const WIDEST_SHADOW_METRES_PER_POINT = 3.5
+
+/** The tilt with which a mode opens. */
+export function tiltDegFor(mode) {
+  return mode === '3d' ? TILT_3D_DEG : 0
+}
+
+/** The street map is in 3D whenever it is tilted, whether by the Layers sheet or by two fingers. */
+export function modeOf(camera, isSatellite) {
+  if (isSatellite) return 'satellite'
+  return camera.tiltDeg > 0 ? '3d' : '2d'
+}
+
+export function isTooFarForShadows(camera) {
+  return metresPerPointAt(camera) > WIDEST_SHADOW_METRES_PER_POINT
+}
+
+/** The camera of a stored ViewState, in which any field may be missing. */
+export function cameraFromViewState({ centerLat, centerLon, zoom, heading, tilt, mode }) {
+  const hasCenter = centerLat !== undefined && centerLon !== undefined
+  const place = hasCenter
+    ? { lat: centerLat, lon: centerLon, zoom: zoom ?? STREET_ZOOM }
+    : WORLD_VIEW
+  const tiltDeg = mode === '2d' ? 0 : tilt || tiltDegFor(mode)
+  return limitCamera({ ...place, headingDeg: heading ?? 0, tiltDeg })
+}
+
+export function toViewState({ lat, lon, zoom, headingDeg, tiltDeg }, mode) {
+  return { centerLat: lat, centerLon: lon, zoom, heading: headingDeg, tilt: tiltDeg, mode }
+}
