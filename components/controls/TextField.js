@@ -1,10 +1,22 @@
 import { useController } from 'react-hook-form'
 import { TextInput, View } from 'react-native'
 import { colors } from '../theme'
-import Typography, { MAX_TEXT_SCALE } from './Typography'
+import Typography, { MAX_COMPACT_TEXT_SCALE, MAX_TEXT_SCALE } from './Typography'
 
-/** A labelled react-hook-form input. A failed rule's message takes the hint's place, in red. */
-export default function TextField({ control, name, rules, label, hint, unit, ...inputProps }) {
+/**
+ * A labelled react-hook-form input. A failed rule's message takes the hint's place, in red.
+ * With `isCompact` it fits the dock, which shows the hint or message itself.
+ */
+export default function TextField({
+  control,
+  name,
+  rules,
+  label,
+  hint,
+  unit,
+  isCompact = false,
+  ...inputProps
+}) {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
@@ -13,7 +25,7 @@ export default function TextField({ control, name, rules, label, hint, unit, ...
 
   return (
     <View className='gap-1'>
-      <Typography variant='body' tone='soft'>
+      <Typography variant='body' tone='soft' isCompact={isCompact}>
         {label}
       </Typography>
       <View className='justify-center'>
@@ -24,19 +36,19 @@ export default function TextField({ control, name, rules, label, hint, unit, ...
           onBlur={onBlur}
           aria-label={label}
           keyboardAppearance='dark'
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          maxFontSizeMultiplier={isCompact ? MAX_COMPACT_TEXT_SCALE : MAX_TEXT_SCALE}
           placeholderTextColor={colors.muted}
           selectionColor={colors.accent}
           className={`min-h-11 rounded-[10px] border bg-page px-3 py-2 text-heading text-white ${error ? 'border-error' : 'border-outline'}`}
           {...inputProps}
         />
         {unit && (
-          <Typography tone='muted' className='absolute right-3'>
+          <Typography tone='muted' isCompact={isCompact} className='absolute right-3'>
             {unit}
           </Typography>
         )}
       </View>
-      {Boolean(note) && (
+      {Boolean(note) && !isCompact && (
         <Typography variant='body' tone={error ? 'error' : 'muted'} aria-live='polite'>
           {note}
         </Typography>

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native'
 import { OwnSheetContext, useSheetStack } from '../../state/useSheet'
 import DateSheet from './DateSheet'
 import LayersSheet from './LayersSheet'
+import LegalSheet from './LegalSheet'
 import RenameAreaSheet from './RenameAreaSheet'
 import RenamePlaceSheet from './RenamePlaceSheet'
 import ReportSheet from './ReportSheet'
@@ -13,6 +14,7 @@ const SHEETS = {
   correctHeight: CorrectHeightSheet,
   date: DateSheet,
   layers: LayersSheet,
+  legal: LegalSheet,
   renameArea: RenameAreaSheet,
   renamePlace: RenamePlaceSheet,
   report: ReportSheet,

@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+import StructureCard from '../../components/draw/StructureCard'
+import { showUndo } from '../../state/Notices'
+import { useCameraActions } from '../../state/useCamera'
+import { useDrawing } from '../../state/useDrawing'
+import { useEntitlement } from '../../state/useEntitlement'
+import { useFormat } from '../../state/useFormat'
+import { useGate } from '../../state/useGate'
+import { useSheet } from '../../state/useSheet'
+import { useStructures } from '../../state/useStructures'
+import { viewOfOutline } from '../../utils/draw/OutlineView'
+import { kindOfStructure } from '../../utils/draw/StructureList'
+
+/** A structure's card, and what each of its controls does. */
+export default function StructureItem({ structure }) {
+  const { t } = useTranslation('draw')
+  const format = useFormat()
+  const navigation = useNavigation()
+  const gate = useGate()
+  const isLocked = !useEntitlement().allows('structures')
+  const { openSheet } = useSheet()
+  const { flyTo } = useCameraActions()
+  const { setOff, remove, putBack } = useStructures()
+  const drawing = useDrawing()
+
+  const kind = kindOfStructure(structure)
+  const name = structure.label ?? t(`list.names.${kind}`)
+  const effect = t(`list.details.${kind}`, { height: format.length(structure.heightM, 2) })
+  const isOn = !isLocked && !structure.isOff
+  const whyOff = t(isLocked ? 'list.inactive' : 'list.off')
+
+  function show() {
+    flyTo(viewOfOutline(structure.vertices))
+    navigation.popTo('Map')
+  }
+
+  function edit() {
+    if (kind === 'correction') return openSheet('correctHeight', { correction: structure })
+    drawing.edit(structure)
+    show()
+  }
+
+  async function deleteWithUndo() {
+    if (!(await remove(structure.id))) return
+    if (drawing.id === structure.id) drawing.discard()
+    showUndo(t('list.deleted', { name }), () => putBack(structure))
+  }
+
+  return (
+    <StructureCard
+      kind={kind}
+      name={name}
+      detail={isOn ? effect : `${whyOff} · ${effect}`}
+      isOn={isOn}
+      isLocked={isLocked}
+      onShow={show}
+      onToggle={() => gate('structures', () => setOff(structure.id, isOn))}
+      onEdit={() => gate('structures', edit)}
+      onDelete={deleteWithUndo}
+    />
+  )
+}
