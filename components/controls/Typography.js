@@ -27,7 +27,7 @@ const TABULAR_NUMERALS = { fontVariant: ['tabular-nums'] }
 
 export const MAX_TEXT_SCALE = 2
 // Past this, the readouts and the dock would leave a small phone no map.
-const MAX_COMPACT_TEXT_SCALE = 1.2
+export const MAX_COMPACT_TEXT_SCALE = 1.2
 
 /** All of the app's text. `isCompact` is for text on the map and in the dock, which can't scroll. */
 export default function Typography({

@@ -1,6 +1,7 @@
 // The stored records in memory, and the rules that keep them safe. A store exists only once the
 // first read has ended, so nothing can be written before it.
 
+import { createTurns } from '../jobs/Turns'
 import { RECORDS } from './Records'
 import { decodeRecord, emptyValueOf, encodeRecord } from './RecordText'
 
@@ -37,13 +38,8 @@ export async function openStore(storage, openedAt) {
   const firstRows = await readRows(storage)
   const rows = Object.fromEntries(names.map((name, index) => [name, firstRows[index]]))
   const listeners = new Set()
-  let lastTask = Promise.resolve()
-
-  /** Runs tasks one after another, so that quick edits build on each other. */
-  function enqueue(task) {
-    lastTask = lastTask.then(task, task)
-    return lastTask
-  }
+  // One write at a time, so that quick edits build on each other.
+  const inTurn = createTurns()
 
   function publish(name, rowChanges) {
     Object.assign(rows[name], rowChanges)
@@ -78,10 +74,10 @@ export async function openStore(storage, openedAt) {
   }
 
   function update(name, change) {
-    if (RECORDS[name].item) return enqueue(() => updateList(name, change))
+    if (RECORDS[name].item) return inTurn(() => updateList(name, change))
     // A setting or a purchase holds at once, and until the app ends even if the disk is full.
     publish(name, { value: change(rows[name].value) })
-    return enqueue(() => write(name, rows[name].value))
+    return inTurn(() => write(name, rows[name].value))
   }
 
   return {
