@@ -8,7 +8,7 @@ import { casterLooks } from '../theme'
 const SOURCES = ['building', 'canopy', 'structure']
 
 /** Replaces what is there rather than blending with it, so overlapping shadows are one shade. */
-function paintMesh(canvas, vertexMode, points, color) {
+export function paintMesh(canvas, vertexMode, points, color) {
   if (points.length === 0) return
   const vertices = Skia.MakeVertices(vertexMode, points)
   const paint = Skia.Paint()
