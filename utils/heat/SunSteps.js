@@ -8,7 +8,7 @@ import { sunSampleAt } from '../sun/SunSample'
 import { instantAt, localDayOf, localPartsOf } from '../time/LocalDay'
 import { DAY_MS, MINUTE_MS, MINUTES_PER_HOUR } from '../time/Minutes'
 
-const DAY_STEP_MINUTES = 10
+export const DAY_STEP_MINUTES = 10
 const YEAR_STEP_MINUTES = 20
 const YEAR_SAMPLE_DAYS = [1, 15]
 // Opposite seasons in pairs, so that the first few days already stand for the whole year.

@@ -2,6 +2,7 @@
 // 0) removes mapped casters, and a correction gives one mapped building another height.
 
 import { distanceBetweenM } from '../geo/Distance'
+import { innerPointOf } from '../geo/InnerPoint'
 import { centroidOf, polygonContains } from '../geo/Rings'
 import { boundsOverlap } from './Bounds'
 import { toPrism } from './Prism'
@@ -16,31 +17,11 @@ function prismOfStructure({ id, vertices, heightM, label }, frame) {
   return toPrism(caster, frame)
 }
 
-/** The middle of the widest stretch that lies inside the polygon on the east–west line at `y`. */
-function innerPointAt(rings, y) {
-  const crossings = []
-  for (const ring of rings) {
-    for (let to = 0, from = ring.length - 2; to < ring.length; from = to, to += 2) {
-      if (ring[from + 1] > y === ring[to + 1] > y) continue
-      const share = (y - ring[from + 1]) / (ring[to + 1] - ring[from + 1])
-      crossings.push(ring[from] + share * (ring[to] - ring[from]))
-    }
-  }
-  crossings.sort((a, b) => a - b)
-  let widest = 0
-  for (let at = 2; at < crossings.length; at += 2) {
-    if (crossings[at + 1] - crossings[at] > crossings[widest + 1] - crossings[widest]) widest = at
-  }
-  return { x: (crossings[widest] + crossings[widest + 1]) / 2, y }
-}
-
 /** A U-shaped building's centroid lies outside its walls, so a point inside them counts too. */
 function erases(eraser, prism) {
-  const contains = ({ rings }, { x, y }) => polygonContains(rings, x, y)
   if (!boundsOverlap(eraser, prism)) return false
-  const centroid = centroidOf(prism.rings)
-  if (contains(eraser, centroid)) return true
-  return !contains(prism, centroid) && contains(eraser, innerPointAt(prism.rings, centroid.y))
+  const isInEraser = ({ x, y }) => polygonContains(eraser.rings, x, y)
+  return isInEraser(centroidOf(prism.rings)) || isInEraser(innerPointOf(prism.rings))
 }
 
 function withHeight(prism, heightM) {
