@@ -63,8 +63,6 @@ export const mapColors = {
   night: 'rgba(15,23,42,0.6)',
   roof: '#fafaf9',
   roofEdge: '#a8a29e',
-  wallLit: '#fdecc8',
-  wallShaded: '#8f9bb8',
   tree: '#7cbf72',
   treeEdge: '#3f7d46',
   drawing: colors.accent,
@@ -92,6 +90,22 @@ export const casterLooks = {
     building: { fill: 'transparent', edge: 'rgba(255,255,255,0.85)' },
     canopy: { fill: SATELLITE_SHADOW, edge: '#a3e635' },
     structure: { fill: 'rgba(16,185,129,0.45)', edge: mapColors.drawing },
+  },
+}
+
+/** The faces of standing blocks, as RGB to mix: in shade, under a high sun and under a low one. */
+export const blockMaterials = {
+  building: {
+    wall: { shaded: [128, 142, 184], lit: [250, 234, 200], golden: [255, 200, 126] },
+    roof: { shaded: [214, 220, 235], lit: [255, 255, 253], golden: [255, 240, 220] },
+  },
+  canopy: {
+    wall: { shaded: [52, 104, 84], lit: [126, 186, 100], golden: [168, 186, 84] },
+    roof: { shaded: [98, 150, 110], lit: [150, 206, 124], golden: [158, 198, 108] },
+  },
+  structure: {
+    wall: { shaded: [6, 95, 70], lit: [16, 185, 129], golden: [40, 190, 120] },
+    roof: { shaded: [16, 185, 129], lit: [82, 224, 170], golden: [96, 222, 160] },
   },
 }
 

@@ -11,15 +11,23 @@ import { sceneryIn } from '../../utils/blocks/Scenery'
 import { buildScene } from '../../utils/shadow/Scene'
 import { isSunUp } from '../../utils/shadow/ShadowRule'
 import GroundCanvas from './GroundCanvas'
+import { useStandingBlocks } from './useStandingBlocks'
 
 const EMPTY_SCENE = buildScene([], { lat: 0, lon: 0 })
 
 // Apart from the overlay, so that a new minute swaps a picture and leaves the canvas as it is.
-const OverlayCanvas = memo(function OverlayCanvas({ origin, isNight, shadows, footprints }) {
+const OverlayCanvas = memo(function OverlayCanvas({
+  origin,
+  isNight,
+  shadows,
+  footprints,
+  blocks,
+}) {
   return (
     <GroundCanvas testID='shadow-canvas' origin={origin} tint={isNight ? mapColors.night : null}>
       <Picture picture={shadows} />
       <Picture picture={footprints} />
+      <Picture picture={blocks} />
     </GroundCanvas>
   )
 })
@@ -47,6 +55,8 @@ export default function ShadowOverlay() {
       [prisms, surface, metresPerPoint]
     )
   )
+  // Blocks would hide the photo.
+  const blocks = useStandingBlocks(surface === 'satellite' ? EMPTY_SCENE : scene, sun)
 
   return (
     <OverlayCanvas
@@ -54,6 +64,7 @@ export default function ShadowOverlay() {
       isNight={!isSunUp(sun)}
       shadows={shadows}
       footprints={footprints}
+      blocks={blocks}
     />
   )
 }

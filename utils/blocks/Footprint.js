@@ -4,7 +4,7 @@
 import earcut from 'earcut'
 
 // A sharp corner's outline would otherwise reach out in a long spike.
-const BLUNTEST_MITRE = 0.4
+const SHARPEST_MITRE = 0.4
 
 const meshesByPrism = new WeakMap()
 
@@ -46,18 +46,19 @@ export function outwardOf(from, to) {
 
 /** A closed band that zigzags outside, inside. Its ends come twice, to part it from the next. */
 function appendBand(strip, corners, widthM) {
-  const outwards = corners.map((corner, at) => outwardOf(corners.at(at - 1), corner))
   const start = strip.length
-  corners.forEach(({ x, y }, at) => {
-    const before = outwards[at]
-    const after = outwards[(at + 1) % corners.length]
-    const straightness = Math.max(BLUNTEST_MITRE, 1 + before.x * after.x + before.y * after.y)
+  let before = outwardOf(corners[corners.length - 1], corners[0])
+  for (let at = 0; at < corners.length; at++) {
+    const { x, y } = corners[at]
+    const after = outwardOf(corners[at], corners[(at + 1) % corners.length])
+    const straightness = Math.max(SHARPEST_MITRE, 1 + before.x * after.x + before.y * after.y)
     const reachX = ((before.x + after.x) / straightness) * (widthM / 2)
     const reachY = ((before.y + after.y) / straightness) * (widthM / 2)
     const outside = { x: x + reachX, y: y + reachY }
     if (at === 0) strip.push(outside)
     strip.push(outside, { x: x - reachX, y: y - reachY })
-  })
+    before = after
+  }
   strip.push(strip[start], strip[start + 2], strip[start + 2])
 }
 
