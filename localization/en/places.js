@@ -1,1 +1,29 @@
-export default {}
+export default {
+  title: 'Places',
+  empty: 'Long-press the map to save a place.',
+  toMap: 'Go to the map',
+  freeCount: 'Free places used: {{used}} of {{limit}}',
+  readOnlyNote: 'The free plan can rename your first {{limit}} places. The others still open.',
+  getMore: 'Get unlimited',
+  readOnly: 'Read-only',
+  rename: 'Rename {{name}}',
+  delete: 'Delete {{name}}',
+  deleted: 'Deleted “{{name}}”',
+  pin: 'Saved place: {{name}}',
+  saveTitle: 'Save Place',
+  renameTitle: 'Rename Place',
+  findingAddress: 'Finding the address…',
+  addressLater: 'You can save now. The address will be filled in later.',
+  name: {
+    label: 'Name',
+    placeholder: 'Balcony, terrace, vegetable bed…',
+    hint: '1–{{max}} characters',
+    blank: 'Enter a name',
+    tooLong: 'Use at most {{max}} characters',
+  },
+  closeness: {
+    at: '{{name}}',
+    near: 'Near {{name}}',
+    far: 'Nearest town: {{name}}',
+  },
+}

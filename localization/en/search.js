@@ -1,1 +1,29 @@
-export default {}
+export default {
+  field: 'Search for a place',
+  placeholder: 'Town, street or coordinates',
+  clear: 'Clear',
+  searching: 'Searching',
+  savedPlaces: 'Saved places',
+  coveredAreas: 'Areas with shadows',
+  suggestions: 'Results',
+  areaContents: 'Buildings: {{buildings}} · Trees: {{trees}}',
+  hasShadows: 'Shadows',
+  hint: 'You can also paste a map link, or coordinates such as 48.8584, 2.2945.',
+  noMatch: 'Nothing found for “{{text}}”',
+  noMatchHelp:
+    'Try the nearest town, or paste coordinates. Streets are found only in areas with shadows.',
+  offline: 'Offline – try again later',
+  offlineHelp: 'Coordinates, saved places and the areas with shadows still work.',
+  goTo: 'Go to {{lat}}, {{lon}}',
+  outOfRange: 'Coordinates out of range',
+  ambiguous: 'These coordinates could mean two places',
+  unreadableLink: 'No coordinates found in this link',
+  advice: {
+    outOfRange: 'Latitude comes first, from −90 to 90. Longitude runs from −180 to 180.',
+    commas: 'A comma here could be a decimal mark or a separator. Write them like 48.85, 2.29.',
+    letterO: 'O means east in some languages and west in others. Write E or W.',
+    signAndLetter: 'Use either a sign or N, S, E and W, not both.',
+    sameAxis: 'Give one latitude (N or S) and one longitude (E or W).',
+    link: 'Open the link in its map app, and copy the coordinates from there.',
+  },
+}

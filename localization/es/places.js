@@ -1,1 +1,30 @@
-export default {}
+export default {
+  title: 'Lugares',
+  empty: 'Mantén pulsado el mapa para guardar un lugar.',
+  toMap: 'Ir al mapa',
+  freeCount: 'Lugares gratuitos usados: {{used}} de {{limit}}',
+  readOnlyNote:
+    'El plan gratuito permite renombrar tus {{limit}} primeros lugares. Los demás se siguen abriendo.',
+  getMore: 'Quitar el límite',
+  readOnly: 'Solo lectura',
+  rename: 'Renombrar {{name}}',
+  delete: 'Eliminar {{name}}',
+  deleted: 'Se eliminó «{{name}}»',
+  pin: 'Lugar guardado: {{name}}',
+  saveTitle: 'Guardar lugar',
+  renameTitle: 'Renombrar lugar',
+  findingAddress: 'Buscando la dirección…',
+  addressLater: 'Puedes guardar ya. La dirección se añadirá más tarde.',
+  name: {
+    label: 'Nombre',
+    placeholder: 'Balcón, terraza, huerto…',
+    hint: 'De 1 a {{max}} caracteres',
+    blank: 'Escribe un nombre',
+    tooLong: 'Usa {{max}} caracteres como máximo',
+  },
+  closeness: {
+    at: '{{name}}',
+    near: 'Cerca de {{name}}',
+    far: 'Población más cercana: {{name}}',
+  },
+}

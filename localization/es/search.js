@@ -1,1 +1,29 @@
-export default {}
+export default {
+  field: 'Buscar un lugar',
+  placeholder: 'Ciudad, calle o coordenadas',
+  clear: 'Borrar',
+  searching: 'Buscando',
+  savedPlaces: 'Lugares guardados',
+  coveredAreas: 'Zonas con sombras',
+  suggestions: 'Resultados',
+  areaContents: 'Edificios: {{buildings}} · Árboles: {{trees}}',
+  hasShadows: 'Sombras',
+  hint: 'También puedes pegar un enlace de mapa o unas coordenadas, como 48.8584, 2.2945.',
+  noMatch: 'Sin resultados para «{{text}}»',
+  noMatchHelp:
+    'Prueba con la ciudad más cercana o pega unas coordenadas. Solo hay calles en las zonas con sombras.',
+  offline: 'Sin conexión – inténtalo más tarde',
+  offlineHelp: 'Las coordenadas, los lugares guardados y las zonas con sombras siguen funcionando.',
+  goTo: 'Ir a {{lat}}, {{lon}}',
+  outOfRange: 'Coordenadas fuera de rango',
+  ambiguous: 'Estas coordenadas pueden ser dos lugares',
+  unreadableLink: 'No se encontraron coordenadas en este enlace',
+  advice: {
+    outOfRange: 'Primero va la latitud, de −90 a 90. La longitud va de −180 a 180.',
+    commas: 'Aquí una coma puede ser decimal o separar dos números. Escribe 48.85, 2.29.',
+    letterO: 'O es el oeste en unos idiomas y el este en otros. Escribe W o E.',
+    signAndLetter: 'Usa un signo o N, S, E y W, pero no ambos.',
+    sameAxis: 'Indica una latitud (N o S) y una longitud (E o W).',
+    link: 'Abre el enlace en su aplicación de mapas y copia allí las coordenadas.',
+  },
+}

@@ -1,1 +1,30 @@
-export default {}
+export default {
+  title: 'Lieux',
+  empty: 'Appuyez longuement sur la carte pour enregistrer un lieu.',
+  toMap: 'Aller à la carte',
+  freeCount: 'Lieux gratuits utilisés : {{used}} sur {{limit}}',
+  readOnlyNote:
+    'La version gratuite permet de renommer vos {{limit}} premiers lieux. Les autres restent consultables.',
+  getMore: 'Passer en illimité',
+  readOnly: 'Lecture seule',
+  rename: 'Renommer {{name}}',
+  delete: 'Supprimer {{name}}',
+  deleted: '« {{name}} » supprimé',
+  pin: 'Lieu enregistré : {{name}}',
+  saveTitle: 'Enregistrer le lieu',
+  renameTitle: 'Renommer le lieu',
+  findingAddress: 'Recherche de l’adresse…',
+  addressLater: 'Vous pouvez enregistrer. L’adresse sera ajoutée plus tard.',
+  name: {
+    label: 'Nom',
+    placeholder: 'Balcon, terrasse, potager…',
+    hint: '1 à {{max}} caractères',
+    blank: 'Saisissez un nom',
+    tooLong: '{{max}} caractères au plus',
+  },
+  closeness: {
+    at: '{{name}}',
+    near: 'Près de {{name}}',
+    far: 'Ville la plus proche : {{name}}',
+  },
+}
