@@ -22,25 +22,27 @@ function glideTo(instant, position, isHeld) {
   position.set(isNear ? withTiming(instant, glide) : instant)
 }
 
-function createScrubber({ position, isHeld, onHold, onRelease }) {
-  function hold() {
-    'worklet'
-    cancelAnimation(position)
-    isHeld.set(true)
-    scheduleOnRN(onHold)
-  }
-  function release() {
-    'worklet'
-    if (!isHeld.get()) return
-    isHeld.set(false)
-    scheduleOnRN(onRelease, roundToMinute(position.get()))
-  }
-  /** Stops momentum, but lets a glide arrive. */
-  function brake() {
-    'worklet'
-    if (isHeld.get()) cancelAnimation(position)
-  }
-  return { position, hold, release, brake }
+function useGrip({ position, isHeld, onHold, onRelease }) {
+  return useMemo(() => {
+    function hold() {
+      'worklet'
+      cancelAnimation(position)
+      isHeld.set(true)
+      scheduleOnRN(onHold)
+    }
+    function release() {
+      'worklet'
+      if (!isHeld.get()) return
+      isHeld.set(false)
+      scheduleOnRN(onRelease, roundToMinute(position.get()))
+    }
+    /** Stops momentum, but lets a glide arrive. */
+    function brake() {
+      'worklet'
+      if (isHeld.get()) cancelAnimation(position)
+    }
+    return { position, hold, release, brake }
+  }, [position, isHeld, onHold, onRelease])
 }
 
 /**
@@ -111,11 +113,7 @@ export function useScrubber(instant, onScrub) {
     if (!isScrubbing) scheduleOnUI(glideTo, instant, position, isHeld)
   }, [instant, isScrubbing, position, isHeld])
 
-  const scrubber = useMemo(
-    () => createScrubber({ position, isHeld, onHold, onRelease }),
-    [position, isHeld, onHold, onRelease]
-  )
-
+  const scrubber = useGrip({ position, isHeld, onHold, onRelease })
   const interrupt = useCallback(() => {
     isInterrupted.current = true
     scheduleOnUI(scrubber.brake)

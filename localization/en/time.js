@@ -1,1 +1,35 @@
-export default {}
+export default {
+  now: 'Now',
+  timeline: 'Timeline',
+  clock: {
+    exact: '{{time}}, {{date}}, {{zone}}',
+    approximate: 'About {{time}}, {{date}}, {{zone}}. The time zone is estimated.',
+  },
+  sunrise: { at: 'Sunrise {{time}}', none: 'No sunrise' },
+  sunset: { at: 'Sunset {{time}}', none: 'No sunset' },
+  upAllDay: 'Sun up all day',
+  downAllDay: 'Sun down all day',
+  uv: {
+    index: 'UV {{uvIndex}}',
+    description: 'Clear-sky UV index {{uvIndex}}, {{band}}',
+    bands: {
+      low: 'Low',
+      moderate: 'Moderate',
+      high: 'High',
+      veryHigh: 'Very high',
+      extreme: 'Extreme',
+    },
+  },
+  arc: { label: 'Sun on its arc', highest: 'Highest {{elevation}}° at {{time}}' },
+  date: {
+    title: 'Choose a date',
+    calendar: 'Calendar',
+    openCalendar: 'Open the calendar',
+    today: 'Today',
+    done: 'Done',
+    marchEquinox: 'March equinox',
+    juneSolstice: 'June solstice',
+    septemberEquinox: 'September equinox',
+    decemberSolstice: 'December solstice',
+  },
+}

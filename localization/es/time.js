@@ -1,1 +1,35 @@
-export default {}
+export default {
+  now: 'Ahora',
+  timeline: 'Línea de tiempo',
+  clock: {
+    exact: '{{time}}, {{date}}, {{zone}}',
+    approximate: 'Aproximadamente {{time}}, {{date}}, {{zone}}. La zona horaria es estimada.',
+  },
+  sunrise: { at: 'Salida del sol {{time}}', none: 'El sol no sale' },
+  sunset: { at: 'Puesta del sol {{time}}', none: 'El sol no se pone' },
+  upAllDay: 'Sol todo el día',
+  downAllDay: 'Sin sol todo el día',
+  uv: {
+    index: 'UV {{uvIndex}}',
+    description: 'Índice UV con cielo despejado {{uvIndex}}, {{band}}',
+    bands: {
+      low: 'Bajo',
+      moderate: 'Moderado',
+      high: 'Alto',
+      veryHigh: 'Muy alto',
+      extreme: 'Extremo',
+    },
+  },
+  arc: { label: 'El sol en su recorrido', highest: 'Altura máxima: {{elevation}}° ({{time}})' },
+  date: {
+    title: 'Elegir una fecha',
+    calendar: 'Calendario',
+    openCalendar: 'Abrir el calendario',
+    today: 'Hoy',
+    done: 'Listo',
+    marchEquinox: 'Equinoccio de marzo',
+    juneSolstice: 'Solsticio de junio',
+    septemberEquinox: 'Equinoccio de septiembre',
+    decemberSolstice: 'Solsticio de diciembre',
+  },
+}

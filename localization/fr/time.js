@@ -1,1 +1,35 @@
-export default {}
+export default {
+  now: 'Direct',
+  timeline: 'Frise horaire',
+  clock: {
+    exact: '{{time}}, {{date}}, {{zone}}',
+    approximate: 'Environ {{time}}, {{date}}, {{zone}}. Le fuseau horaire est estimé.',
+  },
+  sunrise: { at: 'Lever du soleil {{time}}', none: 'Pas de lever du soleil' },
+  sunset: { at: 'Coucher du soleil {{time}}', none: 'Pas de coucher du soleil' },
+  upAllDay: 'Jour polaire',
+  downAllDay: 'Nuit polaire',
+  uv: {
+    index: 'UV {{uvIndex}}',
+    description: 'Indice UV par ciel clair {{uvIndex}}, {{band}}',
+    bands: {
+      low: 'Faible',
+      moderate: 'Modéré',
+      high: 'Élevé',
+      veryHigh: 'Très élevé',
+      extreme: 'Extrême',
+    },
+  },
+  arc: { label: 'Soleil sur sa course', highest: 'Au plus haut : {{elevation}}° à {{time}}' },
+  date: {
+    title: 'Choisir une date',
+    calendar: 'Calendrier',
+    openCalendar: 'Ouvrir le calendrier',
+    today: 'Aujourd’hui',
+    done: 'Terminé',
+    marchEquinox: 'Équinoxe de mars',
+    juneSolstice: 'Solstice de juin',
+    septemberEquinox: 'Équinoxe de septembre',
+    decemberSolstice: 'Solstice de décembre',
+  },
+}

@@ -1,3 +1,50 @@
-export default function SunArcPanel() {
-  return null
+import { useMemo } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useWindowDimensions } from 'react-native'
+import FloatingPanel from '../../components/controls/FloatingPanel'
+import SunArc from '../../components/time/SunArc'
+import { useFormat } from '../../state/useFormat'
+import { useTimeActions, useViewedDay, useViewedTime } from '../../state/useViewedTime'
+import { sunSampleAt } from '../../utils/sun/SunSample'
+
+// The screen's margin and the panel's border.
+const SIDE_INSET_PT = 13
+const SHORT_SCREEN_PT = 700
+const HEIGHTS_PT = { shortScreen: 72, tallScreen: 96 }
+
+function OpenPanel() {
+  const { t } = useTranslation('time')
+  const format = useFormat()
+  const { width, height } = useWindowDimensions()
+  const { instant } = useViewedTime()
+  const day = useViewedDay()
+  const { scrubber, setInstant } = useTimeActions()
+
+  const caption = useMemo(() => {
+    const { solarNoon } = day.daylight
+    return t('arc.highest', {
+      elevation: format.number(sunSampleAt(solarNoon, day.point).elevationDeg, 0),
+      time: format.time(solarNoon, day.timeZone),
+    })
+  }, [day, format, t])
+
+  return (
+    <FloatingPanel className='items-center'>
+      <SunArc
+        day={day}
+        point={day.point}
+        scrubber={scrubber}
+        widthPt={width - 2 * SIDE_INSET_PT}
+        heightPt={height < SHORT_SCREEN_PT ? HEIGHTS_PT.shortScreen : HEIGHTS_PT.tallScreen}
+        caption={caption}
+        valueText={format.time(instant, day.timeZone)}
+        onStep={(stepMs) => setInstant(instant + stepMs)}
+      />
+    </FloatingPanel>
+  )
+}
+
+/** Closed, it doesn't listen to the viewed time at all. */
+export default function SunArcPanel({ isOpen }) {
+  return isOpen ? <OpenPanel /> : null
 }

@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { DAY_MS, MINUTE_MS } from '../time/Minutes'
 import { bandSpansBetween } from './BandSpans'
 import { sunSampleAt } from './SunSample'
