@@ -28,7 +28,7 @@ function useSunDrag({ instants, xsPt }, { position, hold, release }) {
       followFinger(event)
     }
     return Gesture.Pan()
-      .withTestId('sunArc')
+      .withTestId('sun-arc')
       .minDistance(0)
       .maxPointers(1)
       .onBegin(pickUp)

@@ -39,7 +39,7 @@ function SunDot({ plot, position }) {
   const center = { cx: HALO_RADIUS_PT, cy: HALO_RADIUS_PT }
 
   return (
-    <Animated.View style={[styles.sun, placeStyle]}>
+    <Animated.View testID='arc-sun' style={[styles.sun, placeStyle]}>
       <Svg width={2 * HALO_RADIUS_PT} height={2 * HALO_RADIUS_PT}>
         <Defs>
           <RadialGradient id='sunHalo'>

@@ -74,7 +74,11 @@ function DayBands({ day, point, position, needleXPt }) {
 /** Each minute in the colour of the sun's elevation, under a ruler of quarter hours. */
 function TimelineBands({ days, point, position, widthPt }) {
   return (
-    <Canvas pointerEvents='none' style={{ width: widthPt, height: BANDS_HEIGHT_PT }}>
+    <Canvas
+      testID='timeline-bands'
+      pointerEvents='none'
+      style={{ width: widthPt, height: BANDS_HEIGHT_PT }}
+    >
       {days.map((day) => (
         <DayBands
           key={day.dayStart}
