@@ -71,10 +71,6 @@ export function DrawingProvider({ children }) {
     else copy.changeOutline((corners) => [...corners, point])
   }
 
-  function moveCorner(index, point) {
-    copy.changeOutline((corners) => corners.map((corner, at) => (at === index ? point : corner)))
-  }
-
   async function save({ label }) {
     if (fault) return showFault(fault)
     const isSaved = await structures.save({ id, vertices, heightM, label: label.trim() || null })
@@ -94,7 +90,7 @@ export function DrawingProvider({ children }) {
     start,
     edit: leaveFor,
     addCorner,
-    moveCorner,
+    reshape: (corners) => copy.changeOutline(() => corners),
     submit: copy.form.handleSubmit(save),
     cancel: () => leaveFor(null),
     isAskingToDiscard: leaving !== null,

@@ -20,6 +20,7 @@ export default function CornerHandle({ label, isLast, onTap, onDrag, onDrop, onR
   })
 
   const drag = Gesture.Pan()
+    .withTestId(`${label} drag`)
     .runOnJS(true)
     .minDistance(DRAG_START_PT)
     .maxPointers(1)
@@ -28,6 +29,7 @@ export default function CornerHandle({ label, isLast, onTap, onDrag, onDrop, onR
     .onEnd((event, isLifted) => isLifted && onDrop(shiftOf(event)))
     .onFinalize(onRelease)
   const tap = Gesture.Tap()
+    .withTestId(`${label} tap`)
     .runOnJS(true)
     .onStart(({ x, y }) => onTap({ x: x - TOUCH_TARGET_PT / 2, y: y - TOUCH_TARGET_PT / 2 }))
 

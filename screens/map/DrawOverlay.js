@@ -1,3 +1,61 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import CornerHandle from '../../components/draw/CornerHandle'
+import OutlineLines from '../../components/draw/OutlineLines'
+import { useCamera, useCameraActions } from '../../state/useCamera'
+import { useDrawing } from '../../state/useDrawing'
+import { useErasedPrisms } from '../../state/useErasedPrisms'
+import { faultOfOutline } from '../../utils/draw/Outline'
+import { createLocalFrame } from '../../utils/geo/LocalFrame'
+import EdgeLengths from '../draw/EdgeLengths'
+import ErasePreview from '../draw/ErasePreview'
+import GroundCanvas from './GroundCanvas'
+import GroundMarker from './GroundMarker'
+
+/** The outline being drawn, with its lengths and corners. Its body and shadow are the scene's. */
 export default function DrawOverlay() {
-  return null
+  const { t } = useTranslation('draw')
+  const { metresPerPoint } = useCamera()
+  const { pointAt, positionOf } = useCameraActions()
+  const drawing = useDrawing()
+  const erased = useErasedPrisms()
+  // The outline under a moving finger. The drawing hears of it once, as one step to undo.
+  const [dragged, setDragged] = useState(null)
+  const vertices = dragged ?? drawing.vertices
+
+  function pointNear(index, shift) {
+    const { x, y } = positionOf(drawing.vertices[index])
+    return pointAt({ x: x + shift.x, y: y + shift.y })
+  }
+
+  function outlineAfter(index, shift) {
+    return drawing.vertices.map((vertex, at) => (at === index ? pointNear(index, shift) : vertex))
+  }
+
+  if (drawing.vertices.length === 0) return null
+  return (
+    <>
+      {erased && <ErasePreview {...erased} />}
+      <GroundCanvas testID='outline-canvas' origin={drawing.vertices[0]}>
+        <OutlineLines
+          corners={vertices.map(createLocalFrame(drawing.vertices[0]).toLocal)}
+          isWrong={faultOfOutline(vertices) === 'crossesItself'}
+          metresPerPoint={metresPerPoint}
+        />
+      </GroundCanvas>
+      <EdgeLengths vertices={vertices} />
+      {vertices.map((vertex, index) => (
+        <GroundMarker key={index} point={vertex}>
+          <CornerHandle
+            label={t('cornerNumber', { number: index + 1 })}
+            isLast={index === vertices.length - 1}
+            onTap={(shift) => drawing.addCorner(pointNear(index, shift))}
+            onDrag={(shift) => setDragged(outlineAfter(index, shift))}
+            onDrop={(shift) => drawing.reshape(outlineAfter(index, shift))}
+            onRelease={() => setDragged(null)}
+          />
+        </GroundMarker>
+      ))}
+    </>
+  )
 }

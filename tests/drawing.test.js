@@ -1,0 +1,270 @@
+import { screen } from '@testing-library/react-native'
+import { BERLIN } from '../dev/location.fake'
+import { readBadge } from './support/badge'
+import { boxCaster, boxCorners, polygonCaster, treeCaster } from './support/casters'
+import {
+  drawOutline,
+  IN_SHADOW,
+  overlayAt,
+  PAST_SHADOW,
+  positionOf,
+  SITE,
+  SITE_CORNERS,
+  SOLAR_NOON,
+  storedStructure,
+  tapCorners,
+} from './support/drawing'
+import { drag, panMap } from './support/gestures'
+import { pressSystemBack } from './support/phone'
+import { pixelsOf } from './support/pixels'
+import { press, renderApp, settle, typeInto } from './support/renderApp'
+import { readStored } from './support/stored'
+
+const openAsPro = (options) =>
+  renderApp({ owns: 'lifetime', now: SOLAR_NOON, casters: [], ...options })
+const savedIn = async ({ storage }) => (await readStored(storage, 'structures')) ?? []
+const cornerCount = () => screen.queryAllByLabelText(/^Corner \d+$/).length
+
+describe('erasing', () => {
+  // Keeps the centre covered by data once the building is gone.
+  const neighbour = boxCaster({ center: BERLIN, eastM: 90 })
+  const box = boxCaster({ center: BERLIN, ...SITE, heightM: 60 })
+  const aroundBox = boxCorners({ ...SITE, widthM: 70, depthM: 40 })
+  // Open to the south, so that its centroid lies in the yard.
+  const uCorners = [
+    [-30, -10],
+    [-30, -70],
+    [-20, -70],
+    [-20, -20],
+    [20, -20],
+    [20, -70],
+    [30, -70],
+    [30, -10],
+  ]
+  const uShape = polygonCaster({ center: BERLIN, corners: uCorners, heightM: 60 })
+
+  test.each([
+    ['a building', box, aroundBox],
+    ['a U-shaped building traced exactly', uShape, uCorners],
+  ])(
+    'acceptance check 7: height 0 over %s removes its shadow until it is deleted',
+    async (name, building, corners) => {
+      const light = () => [overlayAt(IN_SHADOW), readBadge().light]
+      await openAsPro({ casters: [building, neighbour] })
+      expect(light()).toEqual(['shadow', 'In shade'])
+
+      await drawOutline(corners, '0')
+      await press('Save')
+      expect(light()).toEqual(['nothing', 'In sun'])
+
+      await press('Draw')
+      await press('Structures')
+      await press('Delete Eraser')
+      await press('Back')
+      expect(light()).toEqual(['shadow', 'In shade'])
+    }
+  )
+
+  test('marks what will go before Save, and nothing else', async () => {
+    await openAsPro({ casters: [box, neighbour] })
+    await drawOutline(aroundBox, '0')
+    const pixelAt = pixelsOf(screen.getByTestId('erase-canvas'))
+    const alphaAt = (spot) => pixelAt(positionOf(spot).x, positionOf(spot).y)[3]
+    expect(alphaAt([0, -25])).toBeGreaterThan(0)
+    expect(alphaAt([90, 0])).toBe(0)
+  })
+
+  test('counts the buildings and trees that will go', async () => {
+    const trees = [-33, 33].map((eastM) => treeCaster({ center: BERLIN, eastM, northM: -25 }))
+    await openAsPro({ casters: [box, neighbour, ...trees] })
+    await drawOutline(aroundBox, '0')
+    expect(screen.getByText('Erases buildings: 1, trees: 2')).toBeOnTheScreen()
+  })
+})
+
+describe('the outline', () => {
+  test('casts its shadow before Save', async () => {
+    await openAsPro()
+    await drawOutline(SITE_CORNERS, '60')
+    expect([overlayAt(IN_SHADOW), overlayAt(PAST_SHADOW)]).toEqual(['shadow', 'nothing'])
+  })
+
+  test('is stored with its height and its trimmed label', async () => {
+    const services = await openAsPro()
+    await drawOutline(SITE_CORNERS, '2,5')
+    await typeInto('Label (optional)', ' Shed ')
+    await press('Save')
+    const near = ({ lat, lon }) => ({ lat: expect.closeTo(lat, 6), lon: expect.closeTo(lon, 6) })
+    expect(await savedIn(services)).toEqual([
+      {
+        id: expect.any(String),
+        vertices: storedStructure({ corners: SITE_CORNERS }).vertices.map(near),
+        heightM: 2.5,
+        label: 'Shed',
+        createdAt: expect.stringMatching(/^2027-06-21T11:08/),
+        updatedAt: expect.stringMatching(/^2027-06-21T11:08/),
+      },
+    ])
+  })
+
+  test('shows the length of an edge', async () => {
+    await openAsPro()
+    await drawOutline(SITE_CORNERS.slice(0, 2), '10')
+    expect(screen.getByText('60 m')).toBeOnTheScreen()
+  })
+
+  test('follows a dragged corner', async () => {
+    await openAsPro()
+    await drawOutline(SITE_CORNERS, '60')
+    await drag('Corner 3 drag', { x: 60 })
+    expect(overlayAt([50, 15])).toBe('shadow')
+  })
+
+  test('takes back a whole drag with one Undo', async () => {
+    await openAsPro()
+    await drawOutline(SITE_CORNERS, '60')
+    await drag('Corner 3 drag', { x: 60 })
+    await press('Undo')
+    expect([overlayAt([50, 15]), cornerCount()]).toEqual(['nothing', 4])
+  })
+
+  test('takes back the last corner with Undo', async () => {
+    await openAsPro()
+    await drawOutline(SITE_CORNERS, '60')
+    await press('Undo')
+    expect(cornerCount()).toBe(3)
+  })
+
+  test('can be drawn at the crosshair, by moving the map', async () => {
+    await openAsPro()
+    await press('Draw')
+    for (const shift of [{ x: 80 }, { y: 80 }, { x: -80 }]) {
+      await press('Corner')
+      await panMap(shift)
+    }
+    expect(screen.getByText(/^Corners: 3/)).toBeOnTheScreen()
+  })
+
+  test.each([
+    ['crosses itself', [0, 2, 1, 3], 'Outline crosses itself'],
+    ['is crossed by its closing edge', [0, 1, 3, 2], 'Outline crosses itself'],
+    ['has two corners', [0, 1], 'Tap at least 3 corners on the map'],
+  ])('is refused if it %s', async (name, order, message) => {
+    const services = await openAsPro()
+    await drawOutline(
+      order.map((index) => SITE_CORNERS[index]),
+      '10'
+    )
+    await press('Save')
+    expect(screen.getByText(message)).toBeOnTheScreen()
+    expect(await savedIn(services)).toEqual([])
+  })
+
+  test('is refused if it has no area', async () => {
+    await openAsPro()
+    await drawOutline(
+      [0, 30, 60].map((eastM) => [eastM, 0]),
+      '10'
+    )
+    await press('Save')
+    expect(screen.getByText('Outline has no area')).toBeOnTheScreen()
+  })
+
+  test('gets no second corner from a repeated tap', async () => {
+    await openAsPro()
+    await drawOutline([...SITE_CORNERS, SITE_CORNERS[0]], '10')
+    expect(screen.getByText(/^There is already a corner here/)).toBeOnTheScreen()
+    expect(cornerCount()).toBe(4)
+  })
+
+  test('gets no 51st corner', async () => {
+    const corners = Array.from({ length: 50 }, (_, index) => [index, (index * index) / 50])
+    await openAsPro({
+      stored: { structures: [storedStructure({ label: 'Arc', corners, heightM: 5 })] },
+    })
+    await press('Draw')
+    await press('Structures')
+    await press('Edit Arc')
+    await tapCorners([[-100, 100]])
+    expect(screen.getByText('An outline can have at most 50 corners')).toBeOnTheScreen()
+    expect(cornerCount()).toBe(50)
+  })
+})
+
+describe('the height', () => {
+  test.each([
+    ['', 'Enter a height'],
+    ['501', 'Enter a height from 0 to 500 m'],
+  ])('"%s" is refused with "%s"', async (height, message) => {
+    const services = await openAsPro()
+    await drawOutline(SITE_CORNERS, height)
+    await press('Save')
+    expect(screen.getByText(message)).toBeOnTheScreen()
+    expect(await savedIn(services)).toEqual([])
+  })
+
+  test('is typed in feet and stored in metres', async () => {
+    const services = await openAsPro({ preferences: { units: 'imperial' } })
+    await drawOutline(SITE_CORNERS, '100')
+    await press('Save')
+    expect(await savedIn(services)).toMatchObject([{ heightM: expect.closeTo(30.48) }])
+  })
+
+  test('is still checked after the question about discarding', async () => {
+    const services = await openAsPro()
+    await drawOutline(SITE_CORNERS, '')
+    await press('Cancel')
+    await press('Keep editing')
+    await press('Save')
+    expect(await savedIn(services)).toEqual([])
+  })
+
+  test('is still checked in a drawing that replaced another', async () => {
+    const services = await openAsPro()
+    await press('Draw')
+    await press('Structures')
+    await press('Draw a structure')
+    await tapCorners(SITE_CORNERS)
+    await typeInto('Height', '')
+    await press('Save')
+    expect(await savedIn(services)).toEqual([])
+  })
+})
+
+describe('leaving', () => {
+  test('by Android’s Back asks first, and Keep editing loses nothing', async () => {
+    await openAsPro()
+    await drawOutline(SITE_CORNERS, '60')
+    await pressSystemBack()
+    expect(screen.getByText('Discard this drawing?')).toBeOnTheScreen()
+    await press('Keep editing')
+    expect(screen.getByLabelText('Height')).toHaveDisplayValue('60')
+    expect(cornerCount()).toBe(4)
+  })
+
+  test('with Discard takes the shadow away', async () => {
+    await openAsPro()
+    await drawOutline(SITE_CORNERS, '60')
+    await press('Cancel')
+    await press('Discard')
+    expect(overlayAt(IN_SHADOW)).toBe('nothing')
+  })
+
+  test('asks nothing before anything is drawn', async () => {
+    await openAsPro()
+    await press('Draw')
+    await pressSystemBack()
+    await settle()
+    expect(screen.getByRole('button', { name: 'Now' })).toBeOnTheScreen()
+  })
+
+  test('does not happen when the save fails, so that it can be tried again', async () => {
+    const services = await openAsPro()
+    await drawOutline(SITE_CORNERS, '60')
+    services.storage.setBehaviour('failWrites')
+    await press('Save')
+    services.storage.setBehaviour('work')
+    await press('Save')
+    expect(await savedIn(services)).toMatchObject([{ heightM: 60 }])
+  })
+})
