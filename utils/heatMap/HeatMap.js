@@ -1,0 +1,68 @@
+// A heat map is made from a request `{period, point, structures, scene, bounds, metresPerPoint}`,
+// and keeps it, so that its legend and its figures always speak of what it shows.
+
+import { gridHoursInSteps } from '../heat/GridHours'
+import { buildGridInSteps } from '../heat/HeatGrid'
+import { sunHoursAt } from '../heat/PointHours'
+import { openSkyHours } from '../heat/SunSteps'
+import { boundsAround, boundsOverlap } from '../shadow/Bounds'
+import { coverageAt } from '../shadow/Coverage'
+import { surfaceAt } from '../shadow/Surface'
+import { buildAtlasInSteps } from './Atlas'
+import { traceBuildingsInSteps } from './Buildings'
+import { isSamePeriod, sunStepsOf } from './Period'
+
+const SIDES = ['minX', 'minY', 'maxX', 'maxY']
+// Google rounds the camera that it is given, which is no reason to start again.
+const SAME_VIEW_WITHIN_M = 1
+
+/**
+ * A job that returns the heat map `{request, steps, grid, atlas, buildings, hours, mostHours, isFinal}`.
+ * It yields `{share, early}`: how much is done, and the latest early heat map or null.
+ */
+export function* heatMapInSteps(request) {
+  const { period, point, scene, bounds, metresPerPoint } = request
+  const steps = sunStepsOf(period, point)
+  yield
+  const grid = yield* buildGridInSteps(scene, bounds)
+  const atlas = yield* buildAtlasInSteps(scene, grid)
+  const buildings = yield* traceBuildingsInSteps(scene, grid, metresPerPoint)
+  const base = { request, steps, grid, atlas, buildings, mostHours: openSkyHours(steps) }
+
+  const counting = gridHoursInSteps(scene, grid, steps)
+  let early = null
+  let step = counting.next()
+  for (; !step.done; step = counting.next()) {
+    const { share, hours } = step.value
+    if (hours && hours !== early?.hours) early = { ...base, hours, isFinal: false }
+    yield { share, early }
+  }
+  return { ...base, hours: step.value, isFinal: true }
+}
+
+/**
+ * How a heat map falls short of a request: 'outdated' when its figures would differ, 'moved' when
+ * they are right but for other ground than the view's, and null when it is current.
+ */
+export function stalenessOf({ request: made }, wanted) {
+  if (!isSamePeriod(made.period, wanted.period) || made.structures !== wanted.structures) {
+    return 'outdated'
+  }
+  const isSameSide = (side) =>
+    Math.abs(made.bounds[side] - wanted.bounds[side]) <= SAME_VIEW_WITHIN_M
+  const isSameData = made.scene.mappedGroups === wanted.scene?.mappedGroups
+  return isSameData && SIDES.every(isSameSide) ? null : 'moved'
+}
+
+/**
+ * The figure for exactly this point, not for its cell; null off the heat map.
+ * @returns `{point, surface, hours, yearHours}`. `hours` is null on uncovered ground, and only the
+ *   annual map has `yearHours`.
+ */
+export function figureAt({ request: { scene }, steps, grid }, point) {
+  if (!boundsOverlap(grid, boundsAround(scene.frame.toLocal(point), 0))) return null
+  if (coverageAt(scene, point) === 'none') return { point, hours: null }
+  const hours = sunHoursAt(scene, point, steps)
+  const yearHours = steps.daysInYear ? hours * steps.daysInYear : null
+  return { point, surface: surfaceAt(scene, point).kind, hours, yearHours }
+}
