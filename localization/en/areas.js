@@ -60,6 +60,8 @@ export default {
     undergroundWhy: 'These cast no shadow',
     woods: 'Woods and rows of trees',
     woodsWhy: 'The file doesn’t say where each tree stands',
+    unknown: 'Other outlines',
+    unknownWhy: 'Nothing says that they are buildings',
   },
   refusal: {
     empty: { cause: 'The file is empty', remedy: 'Export it again, and let the download finish.' },

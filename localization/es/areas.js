@@ -61,6 +61,8 @@ export default {
     undergroundWhy: 'No dan sombra',
     woods: 'Bosques e hileras de árboles',
     woodsWhy: 'El archivo no sitúa cada árbol',
+    unknown: 'Otros contornos',
+    unknownWhy: 'Nada indica que sean edificios',
   },
   refusal: {
     empty: {

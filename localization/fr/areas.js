@@ -61,6 +61,8 @@ export default {
     undergroundWhy: 'Ils ne font pas d’ombre',
     woods: 'Bois et rangées d’arbres',
     woodsWhy: 'Le fichier ne situe pas chaque arbre',
+    unknown: 'Autres contours',
+    unknownWhy: 'Rien n’indique que ce sont des bâtiments',
   },
   refusal: {
     empty: {

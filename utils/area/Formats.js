@@ -24,7 +24,16 @@ function parseJson(text) {
   }
 }
 
-function jsonFeaturesOf(document) {
+function withLowerCaseKeys(value) {
+  if (Array.isArray(value)) return value.map(withLowerCaseKeys)
+  if (value === null || typeof value !== 'object') return value
+  const lowerCased = ([key, inner]) => [key.toLowerCase(), withLowerCaseKeys(inner)]
+  return Object.fromEntries(Object.entries(value).map(lowerCased))
+}
+
+function jsonFeaturesOf(parsed) {
+  const isAsSpecified = parsed.features || parsed.elements || parsed[0]?.type
+  const document = isAsSpecified ? parsed : withLowerCaseKeys(parsed)
   if (Array.isArray(document.elements)) return osmFeaturesOf(document)
   if (Array.isArray(document.features)) return geoJsonFeaturesOf(document.features)
   if (document.type === 'Feature') return geoJsonFeaturesOf([document])

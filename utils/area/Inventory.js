@@ -10,6 +10,16 @@ import { createNameList } from './Names'
 import { forEachInSteps } from './Steps'
 import { crownAround, treeHeightOf } from './Trees'
 
+// Above this, an outline that says nothing about itself is more likely a park or a boundary.
+const MAX_BARE_BUILDING_M2 = 2000
+
+function settledKindOf(feature, { polygons }) {
+  const kind = kindOf(feature)
+  if (kind !== 'bare') return kind
+  const isLarge = polygons.some((polygon) => tidyPolygon(polygon)?.areaM2 > MAX_BARE_BUILDING_M2)
+  return isLarge ? 'unknown' : 'building'
+}
+
 function outlinesOf({ id, tags }, { polygons }, makeId) {
   const baseM = parseLengthM(tags.min_height) || 0
   const height = statedHeightOf(tags)
@@ -38,11 +48,11 @@ function treesOf({ id, tags }, { points, polygons }, makeId) {
 
 /**
  * @returns `{outlines, parts, trees, names, buildingCount, skipped, hasProjectedShapes}`, where
- * `skipped` counts the `incomplete`, the `underground` and the `woods`.
+ * `skipped` counts the `incomplete`, the `underground`, the `woods` and the `unknown`.
  */
 export function* inventoryOf(features) {
   const found = { building: [], part: [], tree: [] }
-  const skipped = { incomplete: 0, underground: 0, woods: 0 }
+  const skipped = { incomplete: 0, underground: 0, woods: 0, unknown: 0 }
   const names = createNameList()
   const makeId = createIdMaker()
   let buildingCount = 0
@@ -60,12 +70,13 @@ export function* inventoryOf(features) {
   }
 
   yield* forEachInSteps(features, (feature) => {
-    const kind = kindOf(feature)
     const shapes = shapesOf(feature.geometry)
+    const kind = settledKindOf(feature, shapes)
     // A tree list's names are those of species.
     if (kind !== 'tree') names.add(feature.tags, shapes, kind === 'building')
     if (kind === null) return
     if (kind === 'wood') skipped.woods++
+    else if (kind === 'unknown') skipped.unknown++
     else if (isUnderground(feature.tags)) skipped.underground++
     else addCasting(kind, feature, shapes)
   })

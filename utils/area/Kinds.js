@@ -1,5 +1,5 @@
-// What a feature is. OpenStreetMap says so in its tags; other data sets only give hints, and an
-// outline without any hint is left out, so that a park never becomes a building.
+// What a feature is. OpenStreetMap says so in its tags. Other data sets only give hints, and an
+// outline described in words that we don't know is left out, so that a park never becomes a building.
 
 import { HEIGHT_KEYS, statedHeightOf } from './Heights'
 import { isSet } from './Tags'
@@ -23,8 +23,7 @@ const TREE_CATEGORY = /^(tree|canopy)$/i
 const SPECIES_KEY =
   /species|genus|^spc_|(scientific|botanical|latin)_?name|esp[eè]ce|especie|gattung/
 
-const hasKeyLike = (tags, pattern) =>
-  Object.keys(tags).some((key) => tags[key] && pattern.test(key))
+const hasKeyLike = (tags, pattern) => Object.keys(tags).some((key) => pattern.test(key))
 const hasCategory = (tags, pattern) =>
   CATEGORY_KEYS.some((key) => tags[key] && pattern.test(tags[key]))
 
@@ -37,26 +36,35 @@ function taggedKindOf(tags) {
   return isWood ? 'wood' : null
 }
 
-function looksLikeBuilding(tags) {
+/** Whether tags hold nothing but ids and numbers. */
+const isBare = (tags) =>
+  Object.entries(tags).every(([key, value]) => key.endsWith('id') || !Number.isNaN(Number(value)))
+
+function outlineKindOf(tags) {
   // Each of Overture's buildings has this, whatever else it lacks.
-  if (tags.has_parts) return true
+  if (tags.has_parts) return 'building'
   const isOtherThing =
     OTHER_THING_KEYS.some((key) => isSet(tags[key])) || hasCategory(tags, GROUND_CATEGORY)
   const saysNo = Boolean(tags.building)
-  if (isOtherThing || saysNo) return false
-  if (statedHeightOf(tags) || hasCategory(tags, BUILDING_WORD)) return true
+  if (isOtherThing || saysNo) return null
+  if (statedHeightOf(tags) || hasCategory(tags, BUILDING_WORD)) return 'building'
   // In a table with a building column, a blank there means something else.
-  if ('building' in tags) return false
-  return HEIGHT_KEYS.some((key) => key in tags) || hasKeyLike(tags, BUILDING_WORD)
+  if ('building' in tags) return null
+  if (HEIGHT_KEYS.some((key) => key in tags) || hasKeyLike(tags, BUILDING_WORD)) return 'building'
+  return isBare(tags) ? 'bare' : 'unknown'
 }
 
 function hintedKindOf(tags, geometryType) {
   if (hasCategory(tags, TREE_CATEGORY)) return 'tree'
-  if (/Point$/.test(geometryType)) return hasKeyLike(tags, SPECIES_KEY) ? 'tree' : null
-  return /Polygon$/.test(geometryType) && looksLikeBuilding(tags) ? 'building' : null
+  if (/Polygon$/.test(geometryType)) return outlineKindOf(tags)
+  const isInTreeList = hasKeyLike(tags, SPECIES_KEY) && !('natural' in tags)
+  return /Point$/.test(geometryType) && isInTreeList ? 'tree' : null
 }
 
-/** 'building', 'part' (of a building), 'tree', 'wood' (trees not mapped one by one) or null. */
+/**
+ * 'building', 'part' (of a building), 'tree', 'wood' (trees not mapped one by one), 'bare' (an
+ * outline that says nothing), 'unknown' (one that says something else), or null.
+ */
 export function kindOf({ id, tags, geometry }) {
   const isFromOsm = id !== undefined
   return taggedKindOf(tags) ?? (isFromOsm ? null : hintedKindOf(tags, geometry?.type))

@@ -19,6 +19,8 @@ const SPOT_KEYS = [
 ]
 // A street is mapped in many pieces, while two cafés of one name are two spots.
 const SAME_THING_WITHIN_M = { street: 3000, spot: 300 }
+// Keeps a file quick that calls thousands of things "House".
+const MAX_NAMESAKES = 20
 
 function pointOn({ points, line, polygons }) {
   const position = points[0] ?? line[Math.floor(line.length / 2)]
@@ -48,7 +50,7 @@ export function createNameList() {
     const isSame = ({ index }) => distanceBetweenM(list[index], record) < SAME_THING_WITHIN_M[kind]
     const same = namesakes.find(isSame)
     if (!same) {
-      entriesByText.set(text, [...namesakes, { rank, index: list.length }])
+      entriesByText.set(text, [...namesakes.slice(-MAX_NAMESAKES), { rank, index: list.length }])
       list.push(record)
     } else if (rank < same.rank) {
       same.rank = rank
@@ -57,8 +59,9 @@ export function createNameList() {
   }
 
   function add(tags, shapes, isBuilding) {
-    const { name, addr_housenumber: number } = tags
-    const street = tags.addr_street || tags.addr_place
+    const name = tags.name?.normalize()
+    const street = (tags.addr_street || tags.addr_place)?.normalize()
+    const number = tags.addr_housenumber
     const hasAddress = street && number
     const standing = name && standingOf(tags, shapes, isBuilding)
     const point = (hasAddress || standing) && pointOn(shapes)

@@ -10,6 +10,7 @@ import { tagsOf } from './Tags'
 // Very old relations leave the role of their outer ways blank.
 const RING_ROLES = { outer: 'outer', inner: 'inner', '': 'outer' }
 
+const plain = (word) => String(word).trim().toLowerCase()
 const positionOf = ({ lon, lat }) => [lon, lat]
 
 /** A way's corners, with a gap for each node that the file leaves out. */
@@ -31,11 +32,11 @@ function wayGeometry(way, { nodes }) {
 // osm2geojson's time grows with the square of what it is given, so it gets one relation a call.
 function multipolygonGeometry({ id, members = [] }, { nodes, ways }) {
   const wholeWays = members
-    .filter(({ type, role }) => type === 'way' && role in RING_ROLES)
+    .filter(({ type, role }) => plain(type) === 'way' && plain(role) in RING_ROLES)
     .map((member) => ({
       type: 'way',
       ref: member.ref,
-      role: RING_ROLES[member.role],
+      role: RING_ROLES[plain(member.role)],
       geometry: cornersOf(member.geometry ? member : ways.get(String(member.ref)), nodes),
     }))
     .filter(({ geometry }) => isWhole(geometry))
@@ -45,8 +46,9 @@ function multipolygonGeometry({ id, members = [] }, { nodes, ways }) {
 }
 
 function geometryOf(element, index) {
-  if (element.type === 'node') return { type: 'Point', coordinates: positionOf(element) }
-  return element.type === 'way' ? wayGeometry(element, index) : multipolygonGeometry(element, index)
+  const type = plain(element.type)
+  if (type === 'node') return { type: 'Point', coordinates: positionOf(element) }
+  return type === 'relation' ? multipolygonGeometry(element, index) : wayGeometry(element, index)
 }
 
 /** The features of an Overpass JSON document that an area has a use for. */
@@ -58,16 +60,17 @@ export function* osmFeaturesOf({ elements, remark }) {
   // By id, as Overpass repeats an element that two parts of a query find.
   const tagged = new Map()
   function note(element) {
-    if (element?.type === 'node') index.nodes.set(String(element.id), element)
-    if (element?.type === 'way') index.ways.set(String(element.id), element)
-    if (element?.tags) tagged.set(`${element.type}/${element.id}`, element)
+    const type = plain(element?.type)
+    if (type === 'node') index.nodes.set(String(element.id), element)
+    if (type === 'way') index.ways.set(String(element.id), element)
+    if (element?.tags) tagged.set(`${type}/${element.id}`, element)
   }
   yield* stage(0, 0.3, forEachInSteps(elements, note))
 
   const features = []
   function convert([id, element]) {
     const tags = tagsOf(element.tags)
-    const isGrouping = element.type === 'relation' && tags.type !== 'multipolygon'
+    const isGrouping = plain(element.type) === 'relation' && plain(tags.type) !== 'multipolygon'
     if (isGrouping || !isOfUse(tags)) return
     features.push({ id, tags, geometry: geometryOf(element, index) })
   }

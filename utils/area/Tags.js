@@ -1,15 +1,10 @@
 const NO_VALUES = new Set(['', 'no', 'false', '0', 'none', 'null'])
 
-// A file repeats a few hundred keys many thousands of times.
-const plainKeys = new Map()
-
-function plainKeyOf(key) {
-  if (!plainKeys.has(key)) {
-    const words = key.trim().split(/[:\s-]/)
-    plainKeys.set(key, words.join('_').toLowerCase())
-  }
-  return plainKeys.get(key)
-}
+const plainKeyOf = (key) =>
+  key
+    .trim()
+    .toLowerCase()
+    .replace(/[:\s-]/g, '_')
 
 /**
  * Properties in one spelling: `Building:Levels` becomes `building_levels`, and each value is
