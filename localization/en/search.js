@@ -14,6 +14,7 @@ export default {
     'Try the nearest town, or paste coordinates. Streets are found only in areas with shadows.',
   offline: 'Offline – try again later',
   offlineHelp: 'Coordinates, saved places and the areas with shadows still work.',
+  coordinates: 'Coordinates',
   goTo: 'Go to {{lat}}, {{lon}}',
   outOfRange: 'Coordinates out of range',
   ambiguous: 'These coordinates could mean two places',

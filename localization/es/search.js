@@ -14,6 +14,7 @@ export default {
     'Prueba con la ciudad más cercana o pega unas coordenadas. Solo hay calles en las zonas con sombras.',
   offline: 'Sin conexión – inténtalo más tarde',
   offlineHelp: 'Las coordenadas, los lugares guardados y las zonas con sombras siguen funcionando.',
+  coordinates: 'Coordenadas',
   goTo: 'Ir a {{lat}}, {{lon}}',
   outOfRange: 'Coordenadas fuera de rango',
   ambiguous: 'Estas coordenadas pueden ser dos lugares',

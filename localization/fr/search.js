@@ -15,6 +15,7 @@ export default {
   offline: 'Hors ligne – réessayez plus tard',
   offlineHelp:
     'Les coordonnées, les lieux enregistrés et les zones avec ombres restent disponibles.',
+  coordinates: 'Coordonnées',
   goTo: 'Aller à {{lat}}, {{lon}}',
   outOfRange: 'Coordonnées hors limites',
   ambiguous: 'Ces coordonnées peuvent désigner deux lieux',

@@ -1,3 +1,34 @@
+import { useMemo } from 'react'
+import { View } from 'react-native'
+import PlacePin from '../../components/places/PlacePin'
+import { useCamera } from '../../state/useCamera'
+import { useDrawing } from '../../state/useDrawing'
+import { usePlaces } from '../../state/usePlaces'
+import { useSheet } from '../../state/useSheet'
+import { layOutPins } from '../../utils/places/PinLayout'
+import GroundMarker from './GroundMarker'
+
+/** The saved places in view. A tap opens a place's report, but while drawing it sets a corner. */
 export default function PlacePins() {
-  return null
+  const { places } = usePlaces()
+  const { camera, viewport } = useCamera()
+  const { isDrawing } = useDrawing()
+  const { openSheet } = useSheet()
+  // Reversed, so that the pins nearest the middle, which get the names, are drawn on top.
+  const pins = useMemo(
+    () => layOutPins(places, camera, viewport).reverse(),
+    [places, camera, viewport]
+  )
+
+  return pins.map(({ place: { id, name, lat, lon }, isNamed }) => (
+    <GroundMarker key={id} point={{ lat, lon }} anchor='bottom'>
+      <View pointerEvents={isDrawing ? 'none' : 'auto'}>
+        <PlacePin
+          name={name}
+          isNamed={isNamed}
+          onPress={() => openSheet('report', { point: { lat, lon }, name })}
+        />
+      </View>
+    </GroundMarker>
+  ))
 }

@@ -28,3 +28,7 @@ export function findLinkedPoint(text) {
   const match = POINT_PATTERNS.map((pattern) => pattern.exec(link)).find(Boolean)
   return match ? { lat: Number(match[1]), lon: Number(match[2]) } : null
 }
+
+export function isLink(text) {
+  return /https?:\/\//i.test(text)
+}

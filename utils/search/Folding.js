@@ -45,3 +45,17 @@ export function wordsOf(text) {
 export function hasWordStarting(folded, start) {
   return folded.startsWith(start) || folded.includes(` ${start}`)
 }
+
+/** `(text) → items`: those whose `name` has a word starting with each typed word. */
+export function createNameFilter(items) {
+  let foldedNames
+  return (text) => {
+    const words = wordsOf(text)
+    // A name of signs alone folds to nothing, and can only be found as it is written.
+    if (words.length === 0) return items.filter(({ name }) => name.includes(text))
+    foldedNames ??= items.map(({ name }) => fold(name))
+    return items.filter((_, index) =>
+      words.every((word) => hasWordStarting(foldedNames[index], word))
+    )
+  }
+}

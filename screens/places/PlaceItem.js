@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native'
+import SwipeToDelete from '../../components/controls/SwipeToDelete'
+import PlaceRow from '../../components/places/PlaceRow'
+import { useCameraActions } from '../../state/useCamera'
+import { useEntitlement } from '../../state/useEntitlement'
+import { useFormat } from '../../state/useFormat'
+import { useSheet } from '../../state/useSheet'
+import PlaceHours from './PlaceHours'
+import { useDeletePlace } from './useDeletePlace'
+
+/** One place of the list. `olderCount` is how many places were saved before it. */
+export default function PlaceItem({ place, olderCount }) {
+  const navigation = useNavigation()
+  const { flyTo } = useCameraActions()
+  const { allows } = useEntitlement()
+  const { openSheet } = useSheet()
+  const deletePlace = useDeletePlace()
+  const format = useFormat()
+
+  function showOnMap() {
+    navigation.popTo('Map')
+    flyTo(place)
+  }
+
+  return (
+    <SwipeToDelete itemId={place.id} onDelete={() => deletePlace(place)}>
+      <PlaceRow
+        name={place.name}
+        whereabouts={place.address ?? format.coordinates(place)}
+        isReadOnly={!allows('morePlaces', { placeCount: olderCount })}
+        onOpen={showOnMap}
+        onEdit={() => openSheet('renamePlace', { place, olderCount })}
+        onDelete={() => deletePlace(place)}
+      >
+        <PlaceHours place={place} />
+      </PlaceRow>
+    </SwipeToDelete>
+  )
+}
