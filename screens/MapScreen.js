@@ -2,6 +2,7 @@ import { KeyboardAvoidingView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import StatusBarScrim from '../components/home/StatusBarScrim'
 import { useDrawing } from '../state/useDrawing'
+import { useIsReportOpen } from '../state/useSpot'
 import DrawDock from './map/DrawDock'
 import DrawGuide from './map/DrawGuide'
 import DataCredit from './map/DataCredit'
@@ -13,6 +14,7 @@ import MapToolbar from './map/MapToolbar'
 import SunBadge from './map/SunBadge'
 import TimeDock from './map/TimeDock'
 import UvReadout from './map/UvReadout'
+import MapLift from './report/MapLift'
 
 const FILL = { flex: 1 }
 
@@ -20,11 +22,14 @@ const FILL = { flex: 1 }
 export default function MapScreen() {
   const insets = useSafeAreaInsets()
   const { isDrawing } = useDrawing()
+  const isReportOpen = useIsReportOpen()
 
   return (
     <KeyboardAvoidingView behavior='padding' enabled={isDrawing} style={FILL}>
       <View className='flex-1 overflow-hidden'>
-        <MapLayers />
+        <MapLift>
+          <MapLayers />
+        </MapLift>
         <StatusBarScrim heightPt={insets.top} />
         <View
           pointerEvents='box-none'
@@ -36,7 +41,7 @@ export default function MapScreen() {
               <SunBadge />
               <UvReadout />
             </View>
-            {!isDrawing && <MapBanner />}
+            {!isDrawing && !isReportOpen && <MapBanner />}
             <View className='self-end'>
               <CompassControl />
             </View>

@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next'
 import LightBadge from '../../components/spot/LightBadge'
 import { useCamera } from '../../state/useCamera'
+import { useCenterSun } from '../../state/useCenterSun'
 import { useFormat } from '../../state/useFormat'
 import { useSheet } from '../../state/useSheet'
 import { useSpot } from '../../state/useSpot'
-import { useViewedDay, useViewedTime } from '../../state/useViewedTime'
+import { useViewedDay } from '../../state/useViewedTime'
 import { wrapBearing } from '../../utils/geo/Angles'
+import { levelOf } from '../../utils/spot/Floors'
 import { lightWithoutData } from '../../utils/spot/Spot'
 import { nextChangeAfter } from '../../utils/spot/SpotDay'
-import { sunSampleAt } from '../../utils/sun/SunSample'
 
 function wordElevation(elevationDeg) {
   const wholeDeg = Math.round(elevationDeg)
@@ -21,21 +22,20 @@ export default function SunBadge() {
   const format = useFormat()
   const { openSheet } = useSheet()
   const { lat, lon } = useCamera().camera
-  const { instant } = useViewedTime()
+  const sun = useCenterSun()
   const { timeZone } = useViewedDay()
   const { spot, day } = useSpot()
 
-  const sun = sunSampleAt(instant, { lat, lon })
   const { state } = spot ? spot.lightUnder(sun) : lightWithoutData(sun)
-  const stateText = t(`light.${state}`)
-  const isOnRoof = state !== 'down' && Boolean(spot?.surface.roof)
-  const next = day && nextChangeAfter(instant, day)
+  const level = spot && state !== 'down' ? levelOf(spot) : 'ground'
+  const height = level === 'floor' && format.length(spot.point.aboveGroundM)
+  const next = day && nextChangeAfter(sun.instant, day)
   const nextTime = next?.instant && format.time(next.instant, timeZone)
 
   return (
     <LightBadge
       state={state}
-      title={isOnRoof ? t('onRoof', { light: stateText }) : stateText}
+      title={t(`lightOn.${level}`, { light: t(`light.${state}`), height })}
       next={next && t(`next.${next.kind}`, { time: nextTime })}
       bearing={`${wrapBearing(Math.round(sun.azimuthDeg))}° ${format.compass(sun.azimuthDeg)}`}
       elevation={wordElevation(sun.elevationDeg)}

@@ -1,3 +1,101 @@
-export default function ReportSheet() {
-  return null
+import { StackActions, useNavigation } from '@react-navigation/native'
+import { useEffectEvent, useLayoutEffect } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ActivityIndicator } from 'react-native'
+import Button from '../../components/controls/Button'
+import EmptyState from '../../components/controls/EmptyState'
+import Remark from '../../components/spot/Remark'
+import { colors } from '../../components/theme'
+import { useCamera, useCameraActions } from '../../state/useCamera'
+import { useScene } from '../../state/useScene'
+import { useSheet } from '../../state/useSheet'
+import { useSpot } from '../../state/useSpot'
+import { STREET_ZOOM } from '../../utils/camera/Limits'
+import BlockerList from '../report/BlockerList'
+import DaySpells from '../report/DaySpells'
+import DaySummary from '../report/DaySummary'
+import EstimateRange from '../report/EstimateRange'
+import LevelChoice from '../report/LevelChoice'
+import YearSection from '../report/YearSection'
+import Sheet from './Sheet'
+
+/** Why there are no figures, and what to do about it. */
+function NoReport() {
+  const { t } = useTranslation('spot')
+  const { navigate } = useNavigation()
+  const { closeSheet } = useSheet()
+  const { status, retry } = useScene()
+
+  function showAreas() {
+    closeSheet()
+    navigate('Areas')
+  }
+
+  if (status === 'loading') {
+    return (
+      <EmptyState icon='business-outline' message={t('loading')}>
+        <ActivityIndicator color={colors.accent} />
+      </EmptyState>
+    )
+  }
+  if (status === 'failed') {
+    return (
+      <EmptyState icon='alert-circle-outline' message={t('home:banner.loadFailed')}>
+        <Button label={t('common:retry')} onPress={() => retry()} />
+      </EmptyState>
+    )
+  }
+  return (
+    <EmptyState icon='business-outline' message={t('home:banner.noData')} detail={t('uncovered')}>
+      <Button label={t('home:banner.seeAreas')} onPress={showAreas} />
+    </EmptyState>
+  )
+}
+
+/** When a point gets sun. The report is always of the map's centre, so it first moves the map there. */
+export default function ReportSheet({ point, name }) {
+  const { t } = useTranslation('spot')
+  const navigation = useNavigation()
+  const { openSheet } = useSheet()
+  const { camera } = useCamera()
+  const { flyTo } = useCameraActions()
+  const { spot, day } = useSpot()
+
+  const centerOnPoint = useEffectEvent(() => {
+    navigation.dispatch(StackActions.popTo('Map'))
+    const isCentered = camera.lat === point.lat && camera.lon === point.lon
+    if (!isCentered) flyTo({ ...point, zoom: Math.max(camera.zoom, STREET_ZOOM) })
+  })
+  useLayoutEffect(() => centerOnPoint(), [])
+
+  return (
+    <Sheet icon='sunny-outline' title={name ?? t('title')} showsMap>
+      {day ? (
+        <>
+          <LevelChoice />
+          <DaySummary />
+          {spot.coverage === 'drawings' && (
+            <Remark icon='pencil-outline' tone='sun'>
+              {t('home:banner.drawingsOnly')}
+            </Remark>
+          )}
+          <EstimateRange />
+          <DaySpells />
+          <BlockerList />
+          <YearSection />
+          <Remark icon='information-circle-outline'>{t('limits')}</Remark>
+          {!name && (
+            <Button
+              kind='secondary'
+              icon='bookmark-outline'
+              label={t('savePlace')}
+              onPress={() => openSheet('savePlace', { point })}
+            />
+          )}
+        </>
+      ) : (
+        <NoReport />
+      )}
+    </Sheet>
+  )
 }

@@ -2,7 +2,7 @@
 // draws it.
 
 import { sunSampleAt } from '../sun/SunSample'
-import { MINUTE_MS } from '../time/Minutes'
+import { MINUTE_MS, MINUTES_PER_HOUR } from '../time/Minutes'
 
 /** The sun at each minute of a day given as `{dayStart, dayEnd}`. */
 export function sunPathOf({ dayStart, dayEnd }, point) {
@@ -14,22 +14,31 @@ export function sunPathOf({ dayStart, dayEnd }, point) {
 }
 
 /**
- * @returns `{spells, sunMinutes, minutesByBlocker}`. The spells, `{state, start, end}`, fill the
- *   day in order. The last is a Map from each caster that shades the spot to how long it does.
+ * @returns `{spells, sunMinutes, daylightMinutes, sunsByBlocker}`. The spells, `{state, start, end}`,
+ *   fill the day in order. The last is a Map from each caster to the suns that it hides.
  */
 export function traceDay(spot, sunPath) {
-  const spells = []
-  const minutesByBlocker = new Map()
-  let sunMinutes = 0
+  const day = { spells: [], sunMinutes: 0, daylightMinutes: 0, sunsByBlocker: new Map() }
+  let spell = null
   for (const sun of sunPath) {
     const { state, blocker } = spot.lightUnder(sun)
-    const last = spells[spells.length - 1]
-    if (last?.state === state) last.end += MINUTE_MS
-    else spells.push({ state, start: sun.instant, end: sun.instant + MINUTE_MS })
-    if (state === 'sun') sunMinutes += 1
-    if (blocker) minutesByBlocker.set(blocker, (minutesByBlocker.get(blocker) ?? 0) + 1)
+    if (state !== spell?.state) {
+      spell = { state, start: sun.instant, end: sun.instant }
+      day.spells.push(spell)
+    }
+    spell.end += MINUTE_MS
+    if (state !== 'down') day.daylightMinutes += 1
+    if (state === 'sun') day.sunMinutes += 1
+    if (blocker) {
+      if (!day.sunsByBlocker.has(blocker)) day.sunsByBlocker.set(blocker, [])
+      day.sunsByBlocker.get(blocker).push(sun)
+    }
   }
-  return { spells, sunMinutes, minutesByBlocker }
+  return day
+}
+
+export function sunHoursOf(day) {
+  return day.sunMinutes / MINUTES_PER_HOUR
 }
 
 export function sunnySpellsOf(day) {

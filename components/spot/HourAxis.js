@@ -1,0 +1,23 @@
+import { View } from 'react-native'
+import Typography from '../controls/Typography'
+import { toPercent } from './SpellBar'
+
+/** The hour labels of one or more SpellBars. Screen readers get the times as text elsewhere. */
+export default function HourAxis({ axis, formatHour, className = '' }) {
+  return (
+    <View aria-hidden className={`h-4 ${className}`}>
+      {axis.tickHours.map((hour) => (
+        <Typography
+          key={hour}
+          variant='caption'
+          tone='muted'
+          isCompact
+          className='absolute -ml-6 w-12 text-center'
+          style={{ left: toPercent(axis.shareAt(hour)) }}
+        >
+          {formatHour(hour)}
+        </Typography>
+      ))}
+    </View>
+  )
+}

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import ChoicePills from '../../components/controls/ChoicePills'
+import FloorStepper from '../../components/spot/FloorStepper'
+import Remark from '../../components/spot/Remark'
+import { useEntitlement } from '../../state/useEntitlement'
+import { useGate } from '../../state/useGate'
+import { useSpot } from '../../state/useSpot'
+import { compassPointOf } from '../../utils/geo/Angles'
+import { levelOf, topFloorAt } from '../../utils/spot/Floors'
+import CorrectHeightButton from './CorrectHeightButton'
+import { useSpotWords } from './useSpotWords'
+
+/** Ground, a floor or the roof, and which wall that means inside a building. */
+export default function LevelChoice() {
+  const { t } = useTranslation('spot')
+  const words = useSpotWords()
+  const { allows } = useEntitlement()
+  const gate = useGate()
+  const { surfaceSpot, spot, setFloor } = useSpot()
+
+  const building = surfaceSpot.surface.roof
+  const level = levelOf(spot)
+  const topFloor = topFloorAt(surfaceSpot)
+  const options = [
+    { value: 'ground', label: t('level.ground') },
+    topFloor > 0 && { value: 'floor', label: t('level.floor'), isLocked: !allows('spotHeight') },
+    building && { value: 'roof', label: t('level.roof') },
+  ].filter(Boolean)
+
+  function choose(chosen) {
+    if (chosen === 'ground') setFloor(0)
+    if (chosen === 'floor' && level !== 'floor') gate('spotHeight', () => setFloor(1))
+    if (chosen === 'roof') setFloor(null)
+  }
+
+  return (
+    <View className='gap-2'>
+      <ChoicePills label={t('level.title')} options={options} value={level} onChange={choose} />
+      {level === 'floor' && (
+        <FloorStepper
+          floor={spot.floor}
+          topFloor={topFloor}
+          label={words.floor(spot.floor)}
+          onChange={setFloor}
+        />
+      )}
+      {spot.wall && (
+        <Remark icon='compass-outline' tone='accent'>
+          {t('level.wall', { direction: t(`facing.${compassPointOf(spot.wall.facingDeg)}`) })}
+        </Remark>
+      )}
+      {building && spot.floor === topFloor && (
+        <CorrectHeightButton caster={building.caster} label={t('level.moreFloors')} />
+      )}
+    </View>
+  )
+}
