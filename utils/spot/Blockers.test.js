@@ -1,0 +1,59 @@
+import { boxCaster, treeCaster } from '../../tests/support/casters'
+import { BALCONY, blockToTheSouth, houseOverTheSpot } from '../../tests/support/parisBalcony'
+import { spotAmong, sunPathOn } from '../../tests/support/spots'
+import { runToEnd } from '../jobs/Slices'
+import { estimateRangeInSteps, mainBlockersOf } from './Blockers'
+import { moveToFloor } from './Floors'
+import { sunHoursOf, traceDay } from './SpotDay'
+
+const blockersOn = (date, spot) => mainBlockersOf(spot, traceDay(spot, sunPathOn(date, spot)))
+
+function hoursRangeOn(date, spot) {
+  const { lower, higher } = runToEnd(estimateRangeInSteps(spot, sunPathOn(date, spot)))
+  return [lower, higher].map((day) => sunHoursOf(day).toFixed(1))
+}
+
+test('a blocker is placed by its bearing and distance', () => {
+  expect(blockersOn('2027-12-21', spotAmong([blockToTheSouth()]))).toMatchObject([
+    { placement: 'apart', bearingDeg: expect.closeTo(180, 0), distanceM: expect.closeTo(20) },
+  ])
+})
+
+test('the blocker that takes the most sun comes first', () => {
+  const mast = boxCaster({
+    center: BALCONY,
+    id: 'mast',
+    eastM: 12,
+    northM: -9,
+    widthM: 1,
+    depthM: 1,
+  })
+  const blockers = blockersOn('2027-12-21', spotAmong([mast, blockToTheSouth()]))
+  expect(blockers.map(({ caster }) => caster.id)).toEqual(['block', 'mast'])
+})
+
+test('a wall’s own building is told from others', () => {
+  const wall = moveToFloor(spotAmong([houseOverTheSpot()]), 1)
+  expect(blockersOn('2027-06-21', wall)).toMatchObject([{ placement: 'own' }])
+})
+
+test('a tree over the spot is overhead', () => {
+  const spot = spotAmong([treeCaster({ center: BALCONY })])
+  expect(blockersOn('2027-06-21', spot)).toMatchObject([{ placement: 'overhead' }])
+})
+
+test.each(['levels', 'neighbours', 'default'])('a height from %s gives a range', (heightFrom) => {
+  const balcony = moveToFloor(spotAmong([blockToTheSouth({ heightFrom })]), 3)
+  expect(hoursRangeOn('2027-12-21', balcony)).toEqual(['7.1', '0.0'])
+})
+
+test.each(['measured', 'corrected'])('a %s height gives no range', (heightFrom) => {
+  const balcony = moveToFloor(spotAmong([blockToTheSouth({ heightFrom })]), 3)
+  expect(hoursRangeOn('2027-12-21', balcony)).toEqual(['4.3', '4.3'])
+})
+
+test('the range never lowers a building below its own top floor', () => {
+  const topFloor = moveToFloor(spotAmong([houseOverTheSpot({ heightFrom: 'levels' })]), 5)
+  const [lower, higher] = hoursRangeOn('2027-06-21', topFloor)
+  expect(lower).toBe(higher)
+})
