@@ -13,13 +13,13 @@ const TROMSO = { lat: 69.6492, lon: 18.9553 }
 const lowestFloorAt = (spot, timeZone = 'Europe/Paris') =>
   runToEnd(lowestSunnyFloorInSteps(spot, { year: 2027, timeZone }))
 
-test('the months average within 0.2 h of the reference’s mean over 365 days', () => {
+test('the months average within 0.1 h of the reference’s mean over 365 days', () => {
   const errorsHours = reference.cases.slice(0, 10).map((point) => {
     const days = runToEnd(monthDaysInSteps(spotAmong(referenceCasters, point), reference))
     const meanHours = days.reduce((sum, day) => sum + sunHoursOf(day), 0) / 12
     return Math.abs(meanHours - point.annualMeanHours)
   })
-  expect(Math.max(...errorsHours)).toBeLessThan(0.2)
+  expect(Math.max(...errorsHours)).toBeLessThan(0.1)
 })
 
 test('the lowest sunny floor is the first from which the midwinter sun clears the block', () => {
