@@ -1,3 +1,39 @@
+import { useMemo } from 'react'
+import { useTranslation } from 'react-i18next'
+import DirectionArrows from '../../components/map/DirectionArrows'
+import { useCamera } from '../../state/useCamera'
+import { useCenterSun } from '../../state/useCenterSun'
+import { useFormat } from '../../state/useFormat'
+import { useLiveAngleDeg } from '../../state/useLiveView'
+import { useViewedDay } from '../../state/useViewedTime'
+import { layOutArrows } from '../../utils/camera/ArrowLayout'
+import { isSunUp } from '../../utils/shadow/ShadowRule'
+import { sunSampleAt } from '../../utils/sun/SunSample'
+
+/** An arrow for the day's sunrise and its sunset, as far as it has them. */
+function horizonArrowsOf(daylight, point) {
+  return ['sunrise', 'sunset']
+    .filter((kind) => daylight[kind] !== null)
+    .map((kind) => ({ kind, bearingDeg: sunSampleAt(daylight[kind], point).azimuthDeg }))
+}
+
+/** The crosshair, with arrows towards the sun while it is up, and to where it rises and sets. */
 export default function CenterArrows() {
-  return null
+  const { t } = useTranslation('map')
+  const format = useFormat()
+  const { camera, viewport } = useCamera()
+  const { daylight } = useViewedDay()
+  const sun = useCenterSun()
+  const headingDeg = useLiveAngleDeg('headingDeg')
+  const tiltDeg = useLiveAngleDeg('tiltDeg')
+
+  const horizonArrows = useMemo(() => horizonArrowsOf(daylight, camera), [daylight, camera])
+  const sunArrows = isSunUp(sun) ? [{ kind: 'sun', bearingDeg: sun.azimuthDeg }] : []
+  const arrows = [...sunArrows, ...horizonArrows].map(({ kind, bearingDeg }) => {
+    const label = t(`arrow.${kind}`)
+    const description = t('arrowTowards', { name: label, direction: format.compass(bearingDeg) })
+    return { kind, bearingDeg, label, description }
+  })
+
+  return <DirectionArrows arrows={layOutArrows(arrows, { headingDeg, tiltDeg }, viewport)} />
 }
