@@ -71,8 +71,11 @@ const styles = StyleSheet.create({
   // Where Google's logo would be.
   logo: {
     position: 'absolute',
-    left: 8,
-    bottom: 5,
+    left: 4,
+    bottom: 4,
+    paddingHorizontal: 4,
+    borderRadius: 4,
+    backgroundColor: basemapColors.square,
     color: basemapColors.name,
     fontSize: fontSizesPt.caption,
     fontWeight: '600',

@@ -6,6 +6,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import DiscButton from '../controls/DiscButton'
 import IconDisc from '../controls/IconDisc'
 import Typography from '../controls/Typography'
+import { useScrollOnGrowth } from './useScrollOnGrowth'
 
 const SLIDE_MS = 220
 // The library reads a duration of 0 as "use the default".
@@ -19,13 +20,15 @@ const styles = StyleSheet.create({
 
 /**
  * A bottom sheet: ruled header, scrolling body, and a footer that stays above the keyboard.
- * With `showsMap` it is lower and leaves the map behind it undimmed.
+ * With `showsMap` it is lower and leaves the map behind it undimmed. With `followsGrowth` it
+ * scrolls down to controls that a choice adds.
  */
 export default function SheetFrame({
   icon,
   title,
   footer,
   showsMap = false,
+  followsGrowth = false,
   isVisible,
   takesBackButton,
   onDismiss,
@@ -36,6 +39,7 @@ export default function SheetFrame({
   const insets = useSafeAreaInsets()
   const frame = useSafeAreaFrame()
   const durationMs = useReducedMotion() ? INSTANT_MS : SLIDE_MS
+  const scrollOnGrowth = useScrollOnGrowth()
 
   return (
     <Modal
@@ -75,6 +79,7 @@ export default function SheetFrame({
             <DiscButton icon='close' tone='soft' label={t('close')} onPress={onDismiss} />
           </View>
           <ScrollView
+            {...(followsGrowth && scrollOnGrowth)}
             className='grow-0'
             contentContainerClassName='gap-4 p-4'
             alwaysBounceVertical={false}

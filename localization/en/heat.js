@@ -3,9 +3,9 @@ export default {
   overlays: { shadow: 'Shadows', hours: 'Hours of sun', annual: 'Annual' },
   titles: { hours: 'Hours of sun', annual: 'Annual sunlight' },
   about: {
-    shadow: 'The shadows of buildings and trees at the time on the timeline.',
-    hours: 'How long each spot is in direct sun on the viewed day, roofs included.',
-    annual: 'The average hours of direct sun a day over a whole year, roofs included.',
+    shadow: 'The shadows of buildings and trees at the viewed time.',
+    hours: 'Direct sun on the viewed day, on the ground and on roofs.',
+    annual: 'Hours of direct sun a day, averaged over a whole year.',
   },
   range: 'Range',
   ranges: {
@@ -16,8 +16,8 @@ export default {
   },
   ends: { fromMinute: 'From', toMinute: 'To' },
   period: {
-    sunriseToSunset: '{{date}} · sunrise to sunset',
-    nowToSunset: '{{date}} · {{from}} to sunset',
+    sunriseToSunset: '{{date}} · sunrise–sunset',
+    nowToSunset: '{{date}} · {{from}}–sunset',
     fullDay: '{{date}} · whole day',
     betweenTimes: '{{date}} · {{from}}–{{to}}',
     year: '{{year}} · daily average',
@@ -47,7 +47,6 @@ export default {
     year: '{{hours}} a year',
     uncovered: 'No building data at this spot',
     report: 'Report',
-    openReport: 'Opens the report for this spot',
   },
   surfaces: { ground: 'On the ground', roof: 'On the roof', underTree: 'Under a tree' },
 }

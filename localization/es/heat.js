@@ -4,8 +4,8 @@ export default {
   titles: { hours: 'Horas de sol', annual: 'Sol anual' },
   about: {
     shadow: 'Las sombras de edificios y árboles a la hora elegida.',
-    hours: 'Cuánto sol directo recibe cada punto el día mostrado, tejados incluidos.',
-    annual: 'La media diaria de sol directo durante todo un año, tejados incluidos.',
+    hours: 'El sol directo de ese día, en suelo y tejados.',
+    annual: 'La media diaria de sol directo en todo un año.',
   },
   range: 'Intervalo',
   ranges: {
@@ -17,7 +17,7 @@ export default {
   ends: { fromMinute: 'Desde', toMinute: 'Hasta' },
   period: {
     sunriseToSunset: '{{date}} · de sol a sol',
-    nowToSunset: '{{date}} · de {{from}} al ocaso',
+    nowToSunset: '{{date}} · {{from}}–ocaso',
     fullDay: '{{date}} · todo el día',
     betweenTimes: '{{date}} · {{from}}–{{to}}',
     year: '{{year}} · media diaria',
@@ -47,7 +47,6 @@ export default {
     year: '{{hours}} al año',
     uncovered: 'Sin datos de edificios en este punto',
     report: 'Informe',
-    openReport: 'Abre el informe de este punto',
   },
   surfaces: { ground: 'En el suelo', roof: 'En el tejado', underTree: 'Bajo un árbol' },
 }

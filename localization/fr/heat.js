@@ -4,8 +4,8 @@ export default {
   titles: { hours: 'Heures de soleil', annual: 'Soleil sur l’année' },
   about: {
     shadow: 'Les ombres des bâtiments et des arbres à l’heure choisie.',
-    hours: 'La durée de soleil direct en chaque point le jour affiché, toits compris.',
-    annual: 'La moyenne quotidienne de soleil direct sur toute une année, toits compris.',
+    hours: 'Le soleil direct ce jour-là, au sol et sur les toits.',
+    annual: 'Le soleil direct par jour, en moyenne sur un an.',
   },
   range: 'Période',
   ranges: {
@@ -16,14 +16,14 @@ export default {
   },
   ends: { fromMinute: 'De', toMinute: 'À' },
   period: {
-    sunriseToSunset: '{{date}} · du lever au coucher',
-    nowToSunset: '{{date}} · de {{from}} au coucher',
+    sunriseToSunset: '{{date}} · lever–coucher',
+    nowToSunset: '{{date}} · {{from}}–coucher',
     fullDay: '{{date}} · toute la journée',
     betweenTimes: '{{date}} · {{from}}–{{to}}',
     year: '{{year}} · moyenne par jour',
   },
-  previewNote: 'Vous avez un aperçu gratuit. Il couvre ce que la carte affiche en ce moment.',
-  usePreview: 'Utiliser mon aperçu gratuit',
+  previewNote: 'Un seul aperçu gratuit, pour la zone affichée.',
+  usePreview: 'Voir l’aperçu gratuit',
   calculate: 'Calculer',
   update: 'Actualiser',
   seeMap: 'Voir la carte',
@@ -47,7 +47,6 @@ export default {
     year: '{{hours}} par an',
     uncovered: 'Pas de données de bâtiments en ce point',
     report: 'Bilan',
-    openReport: 'Ouvre le bilan de ce point',
   },
   surfaces: { ground: 'Au sol', roof: 'Sur le toit', underTree: 'Sous un arbre' },
 }

@@ -1,21 +1,22 @@
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import Icon from '../../components/controls/Icon'
 import Tappable from '../../components/controls/Tappable'
 import Typography from '../../components/controls/Typography'
+import ActionRow from '../../components/heat/ActionRow'
 import { useCamera } from '../../state/useCamera'
 import { useFormat } from '../../state/useFormat'
 import { useHeatMap } from '../../state/useHeatMap'
 import { useSheet } from '../../state/useSheet'
-
-const ROW_CLASSES = 'min-h-11 flex-row items-center gap-2'
 
 /** Pressing the hint reads the map's centre, which a screen reader has no other way to tap. */
 function TapHint({ text }) {
   const { camera } = useCamera()
   const { probeAt } = useHeatMap()
   return (
-    <Tappable className={ROW_CLASSES} onPress={() => probeAt({ lat: camera.lat, lon: camera.lon })}>
+    <Tappable
+      className='min-h-11 flex-row items-center gap-2'
+      onPress={() => probeAt({ lat: camera.lat, lon: camera.lon })}
+    >
       <Icon name='hand-left-outline' sizePt={18} tone='soft' />
       <Typography variant='body' tone='soft' isCompact className='flex-1'>
         {text}
@@ -38,23 +39,13 @@ export default function HeatFigure() {
   const isAnnual = yearHours !== null
   const yearText = isAnnual && t('figure.year', { hours: format.hours(yearHours, 0) })
   return (
-    <Tappable
-      accessibilityHint={t('figure.openReport')}
-      className={ROW_CLASSES}
-      onPress={() => openSheet('report', { point })}
-    >
-      <View className='flex-1'>
-        <Typography variant='heading' tone='sun' isCompact>
-          {t(isAnnual ? 'figure.average' : 'figure.day', { hours: format.hours(hours) })}
-        </Typography>
-        <Typography variant='caption' tone='soft' isCompact>
-          {[yearText, t(`surfaces.${surface}`)].filter(Boolean).join(' · ')}
-        </Typography>
-      </View>
-      <Typography variant='body' tone='accent' isCompact className='-mr-1.5 font-bold'>
-        {t('figure.report')}
+    <ActionRow action={t('figure.report')} onPress={() => openSheet('report', { point })}>
+      <Typography variant='strong' tone='sun' isCompact>
+        {t(isAnnual ? 'figure.average' : 'figure.day', { hours: format.hours(hours) })}
       </Typography>
-      <Icon name='chevron-forward' sizePt={14} tone='accent' />
-    </Tappable>
+      <Typography variant='caption' tone='soft' isCompact>
+        {[yearText, t(`surfaces.${surface}`)].filter(Boolean).join(' · ')}
+      </Typography>
+    </ActionRow>
   )
 }

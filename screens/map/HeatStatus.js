@@ -3,6 +3,7 @@ import { View } from 'react-native'
 import Button from '../../components/controls/Button'
 import ProgressBar from '../../components/controls/ProgressBar'
 import Typography from '../../components/controls/Typography'
+import ActionRow from '../../components/heat/ActionRow'
 import { useEntitlement } from '../../state/useEntitlement'
 import { OVERLAY_FEATURES, useHeatMap, useHeatProgress } from '../../state/useHeatMap'
 
@@ -25,36 +26,31 @@ function Progress() {
   )
 }
 
-function RunButton({ label }) {
-  const { t } = useTranslation('heat')
-  const { allows } = useEntitlement()
-  const { choice, run } = useHeatMap()
-  const isLocked = !allows(OVERLAY_FEATURES[choice.overlay])
-  return (
-    <Button
-      kind={isLocked ? 'secondary' : 'primary'}
-      label={useHasPreview() && !isLocked ? t('usePreview') : label}
-      isLocked={isLocked}
-      isCompact
-      className='max-w-full grow'
-      onPress={run}
-    />
-  )
-}
-
 /** Why the heat map isn't current and what to do about it, on the map and in the Layers sheet. */
 export default function HeatStatus() {
   const { t } = useTranslation('heat')
-  const { status, staleness } = useHeatMap()
+  const { allows } = useEntitlement()
+  const { choice, status, staleness, run } = useHeatMap()
+  const isLocked = !allows(OVERLAY_FEATURES[choice.overlay])
+  const isPreview = useHasPreview() && !isLocked
+  const isStale = status === staleness
 
   if (status === 'computing') return <Progress />
-  if (status === 'idle') return <RunButton label={t('calculate')} />
+  // A button that spends the preview always says so.
+  if (status === 'idle' || (isStale && isPreview)) {
+    const label = t(isPreview ? 'usePreview' : 'calculate')
+    return <Button label={label} isLocked={isLocked} isCompact onPress={run} />
+  }
+
+  const message = (
+    <Typography variant='body' tone='sun' isCompact aria-live='polite'>
+      {t(`status.${status}`)}
+    </Typography>
+  )
+  if (!isStale) return message
   return (
-    <View className='flex-row flex-wrap items-center gap-x-3 gap-y-1'>
-      <Typography variant='body' tone='sun' isCompact role='alert' className='shrink grow'>
-        {t(`status.${status}`)}
-      </Typography>
-      {status === staleness && <RunButton label={t('update')} />}
-    </View>
+    <ActionRow action={t('update')} isLocked={isLocked} onPress={run}>
+      {message}
+    </ActionRow>
   )
 }

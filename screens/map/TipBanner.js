@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import Banner from '../../components/home/Banner'
+import { useHeatMap } from '../../state/useHeatMap'
 import { useTip } from '../../state/useTip'
 
 const ICONS = { timeline: 'swap-horizontal', report: 'stats-chart', longPress: 'finger-print' }
@@ -7,7 +8,8 @@ const ICONS = { timeline: 'swap-horizontal', report: 'stats-chart', longPress: '
 export default function TipBanner() {
   const { t } = useTranslation('home')
   const { tip, dismiss } = useTip()
-  return (
-    tip && <Banner icon={ICONS[tip]} tone='white' message={t(`tip.${tip}`)} onDismiss={dismiss} />
-  )
+  const heatMap = useHeatMap()
+  // The tips are about the shadow map, and the legend already takes its share of a small screen.
+  if (!tip || heatMap.isShowing) return null
+  return <Banner icon={ICONS[tip]} tone='white' message={t(`tip.${tip}`)} onDismiss={dismiss} />
 }
