@@ -3,7 +3,6 @@ import { mainBlockersOf } from '../utils/spot/Blockers'
 import { moveToFloor } from '../utils/spot/Floors'
 import { createSpot } from '../utils/spot/Spot'
 import { sunPathOf, traceDay } from '../utils/spot/SpotDay'
-import { useCamera } from './useCamera'
 import { useDrawing } from './useDrawing'
 import { useEntitlement } from './useEntitlement'
 import { useScene } from './useScene'
@@ -12,34 +11,37 @@ import { useViewedDay } from './useViewedTime'
 
 const SpotContext = createContext(null)
 
-/** A choice that holds only for the point at which it was made. Elsewhere it is null. */
-function useChoiceAt({ lat, lon }) {
+export function useIsReportOpen() {
+  return useSheetStack().some(({ name, isClosing }) => name === 'report' && !isClosing)
+}
+
+/** A choice that holds only until the map's centre leaves `point`. After that it is null. */
+function useChoiceAt(point) {
   const [choice, setChoice] = useState(null)
-  const isHere = choice?.lat === lat && choice?.lon === lon
-  return [isHere ? choice.value : null, (value) => setChoice({ lat, lon, value })]
+  return [choice?.point === point ? choice.value : null, (value) => setChoice({ point, value })]
 }
 
 export function SpotProvider({ children }) {
-  const { lat, lon } = useCamera().camera
   const { scene } = useScene()
-  const { dayStart, dayEnd } = useViewedDay()
+  const { point, dayStart, dayEnd } = useViewedDay()
   const { isDrawing } = useDrawing()
   const { allows } = useEntitlement()
-  const [chosenFloor, setFloor] = useChoiceAt({ lat, lon })
-  const [highlightedId, highlight] = useChoiceAt({ lat, lon })
+  const isReportOpen = useIsReportOpen()
+  const [chosenFloor, setFloor] = useChoiceAt(point)
+  const [highlightedId, highlight] = useChoiceAt(point)
 
   const floor = chosenFloor === 0 || allows('spotHeight') ? chosenFloor : null
-  const surfaceSpot = useMemo(() => scene && createSpot(scene, { lat, lon }), [scene, lat, lon])
+  const surfaceSpot = useMemo(() => scene && createSpot(scene, point), [scene, point])
   const spot = useMemo(
     () => (surfaceSpot && floor !== null ? moveToFloor(surfaceSpot, floor) : surfaceSpot),
     [surfaceSpot, floor]
   )
 
   // Dragging a corner changes the scene on every frame, which leaves no time to trace a whole day.
-  const hasDay = spot !== null && spot.coverage !== 'none' && !isDrawing
+  const hasDay = spot !== null && spot.coverage !== 'none' && (!isDrawing || isReportOpen)
   const sunPath = useMemo(
-    () => (hasDay ? sunPathOf({ dayStart, dayEnd }, { lat, lon }) : null),
-    [hasDay, dayStart, dayEnd, lat, lon]
+    () => (hasDay ? sunPathOf({ dayStart, dayEnd }, point) : null),
+    [hasDay, dayStart, dayEnd, point]
   )
   const day = useMemo(() => sunPath && traceDay(spot, sunPath), [spot, sunPath])
   const blockers = useMemo(() => (day ? mainBlockersOf(spot, day) : []), [spot, day])
@@ -58,7 +60,3 @@ export function SpotProvider({ children }) {
  * - `highlighted` is the first of `blockers`, or the one whose caster's id was given to `highlight`.
  */
 export const useSpot = () => useContext(SpotContext)
-
-export function useIsReportOpen() {
-  return useSheetStack().some(({ name, isClosing }) => name === 'report' && !isClosing)
-}

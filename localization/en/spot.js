@@ -37,15 +37,18 @@ export default {
   },
   day: {
     sun: 'Direct sun',
-    daylight: 'Daylight',
+    daylight: 'of {{hours}} of daylight',
     spells: 'Sunny spells',
     golden: 'Golden hours',
     setsTime: 'Shows this time on the map',
     allShade: 'In shade from sunrise to sunset',
     allNight: 'The sun doesn’t rise on this day',
   },
-  estimates:
-    'Heights here are estimates. Sun if they are one storey lower: {{lower}}. One storey higher: {{higher}}.',
+  estimates: {
+    warning: 'This total rests on estimated heights',
+    lower: 'With one storey less',
+    higher: 'With one storey more',
+  },
   blockers: {
     title: 'What takes the sun',
     kind: {

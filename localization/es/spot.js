@@ -37,15 +37,18 @@ export default {
   },
   day: {
     sun: 'Sol directo',
-    daylight: 'Luz de día',
+    daylight: 'de {{hours}} de luz',
     spells: 'Ratos de sol',
     golden: 'Horas doradas',
     setsTime: 'Muestra esta hora en el mapa',
     allShade: 'En sombra del amanecer al atardecer',
     allNight: 'El sol no sale este día',
   },
-  estimates:
-    'Aquí las alturas son estimadas. Sol con una planta menos: {{lower}}. Con una más: {{higher}}.',
+  estimates: {
+    warning: 'El total depende de alturas estimadas',
+    lower: 'Con una planta menos',
+    higher: 'Con una planta más',
+  },
   blockers: {
     title: 'Qué quita el sol',
     kind: {

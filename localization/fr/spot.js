@@ -37,15 +37,18 @@ export default {
   },
   day: {
     sun: 'Soleil direct',
-    daylight: 'Jour',
+    daylight: 'sur {{hours}} de jour',
     spells: 'Périodes de soleil',
     golden: 'Heures dorées',
     setsTime: 'Affiche cette heure sur la carte',
     allShade: 'À l’ombre du lever au coucher',
     allNight: 'Le soleil ne se lève pas ce jour-là',
   },
-  estimates:
-    'Ici, les hauteurs sont estimées. Soleil avec un étage de moins : {{lower}}. Un étage de plus : {{higher}}.',
+  estimates: {
+    warning: 'Ce total repose sur des hauteurs estimées',
+    lower: 'Avec un étage de moins',
+    higher: 'Avec un étage de plus',
+  },
   blockers: {
     title: 'Ce qui cache le soleil',
     kind: {

@@ -1,6 +1,7 @@
 import { useDrawing } from '../../state/useDrawing'
 import { useHeatMap } from '../../state/useHeatMap'
 import { useSheet } from '../../state/useSheet'
+import { useIsReportOpen } from '../../state/useSpot'
 import AreaPins from './AreaPins'
 import CenterArrows from './CenterArrows'
 import DrawOverlay from './DrawOverlay'
@@ -15,6 +16,7 @@ export default function MapLayers() {
   const drawing = useDrawing()
   const heatMap = useHeatMap()
   const { openSheet } = useSheet()
+  const isReportOpen = useIsReportOpen()
   // A drawing is judged by its shadow, which a heat map would hide.
   const showsHeat = heatMap.isShowing && !drawing.isDrawing
 
@@ -31,7 +33,8 @@ export default function MapLayers() {
     <MapStage onTap={handleTap} onLongPress={handleLongPress}>
       {showsHeat ? <HeatOverlay /> : <ShadowOverlay />}
       <SpotOverlay />
-      <CenterArrows />
+      {/* The arrows would hide what the report highlights. */}
+      {!isReportOpen && <CenterArrows />}
       <AreaPins />
       <PlacePins />
       {drawing.isDrawing && <DrawOverlay />}

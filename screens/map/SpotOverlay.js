@@ -30,7 +30,7 @@ function Highlight({ caster, scene }) {
   )
 }
 
-/** On the map: what takes the spot's sun while the report is open, and the point used on a wall. */
+/** The report on the map: what takes the sun, and the point used. One on a wall outlasts the sheet. */
 export default function SpotOverlay() {
   const { spot, highlighted } = useSpot()
   const isReportOpen = useIsReportOpen()
@@ -38,10 +38,10 @@ export default function SpotOverlay() {
   return (
     <>
       {isReportOpen && highlighted && <Highlight caster={highlighted.caster} scene={spot.scene} />}
-      {spot?.wall && (
-        <GroundMarker point={spot.wall.point}>
+      {spot && (isReportOpen || spot.wall) && (
+        <GroundMarker point={spot.point}>
           <View
-            testID='wall-point'
+            testID='spot-point'
             pointerEvents='none'
             className='h-4 w-4 rounded-full border-2 border-white bg-filled'
           />

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next'
 import LightBadge from '../../components/spot/LightBadge'
-import { useCamera } from '../../state/useCamera'
 import { useCenterSun } from '../../state/useCenterSun'
 import { useFormat } from '../../state/useFormat'
 import { useSheet } from '../../state/useSheet'
@@ -21,9 +20,8 @@ export default function SunBadge() {
   const { t } = useTranslation('spot')
   const format = useFormat()
   const { openSheet } = useSheet()
-  const { lat, lon } = useCamera().camera
   const sun = useCenterSun()
-  const { timeZone } = useViewedDay()
+  const { point, timeZone } = useViewedDay()
   const { spot, day } = useSpot()
 
   const { state } = spot ? spot.lightUnder(sun) : lightWithoutData(sun)
@@ -39,7 +37,7 @@ export default function SunBadge() {
       next={next && t(`next.${next.kind}`, { time: nextTime })}
       bearing={`${wrapBearing(Math.round(sun.azimuthDeg))}° ${format.compass(sun.azimuthDeg)}`}
       elevation={wordElevation(sun.elevationDeg)}
-      onPress={() => openSheet('report', { point: { lat, lon } })}
+      onPress={() => openSheet('report', { point })}
     />
   )
 }

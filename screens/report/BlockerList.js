@@ -7,6 +7,9 @@ import { compassPointOf } from '../../utils/geo/Angles'
 import CorrectHeightButton from './CorrectHeightButton'
 import { useMapWindow } from './useMapWindow'
 
+/** Keeps a figure and its units on one line. */
+const unbroken = (text) => text.replaceAll(' ', '\u00a0')
+
 const heightOriginOf = ({ source, heightFrom = 'measured' }) =>
   source === 'structure' ? 'corrected' : heightFrom
 
@@ -21,9 +24,9 @@ export default function BlockerList() {
   const describe = ({ caster, minutes, bearingDeg, placement }) =>
     t(`blockers.${placement}`, {
       name: caster.label ?? t(`blockers.kind.${caster.source}`),
-      height: format.length(caster.heightM),
+      height: unbroken(format.length(caster.heightM)),
       direction: t(`towards.${compassPointOf(bearingDeg)}`),
-      duration: format.duration(minutes),
+      duration: unbroken(format.duration(minutes)),
     })
 
   function show({ caster, distanceM }) {

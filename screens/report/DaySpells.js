@@ -36,14 +36,13 @@ function SpellButtons({ spells, icon }) {
 /** The viewed day's sunny spells and golden hours. */
 export default function DaySpells() {
   const { t } = useTranslation('spot')
-  const { dayStart, dayEnd } = useViewedDay()
-  const { surfaceSpot, day } = useSpot()
+  const { dayStart, dayEnd, point } = useViewedDay()
+  const { day } = useSpot()
 
   const sunnySpells = sunnySpellsOf(day)
   const goldenHours = useMemo(
-    () =>
-      bandSpansBetween(dayStart, dayEnd, surfaceSpot.point).filter(({ band }) => band === 'golden'),
-    [dayStart, dayEnd, surfaceSpot]
+    () => bandSpansBetween(dayStart, dayEnd, point).filter(({ band }) => band === 'golden'),
+    [dayStart, dayEnd, point]
   )
 
   return (

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Button from '../../components/controls/Button'
-import Figure from '../../components/controls/Figure'
+import Typography from '../../components/controls/Typography'
 import HourAxis from '../../components/spot/HourAxis'
 import SpellBar from '../../components/spot/SpellBar'
 import { useEntitlement } from '../../state/useEntitlement'
@@ -33,18 +33,23 @@ export default function DaySummary() {
 
   return (
     <View className='gap-3 rounded-2xl bg-page px-3 pb-2 pt-3'>
-      <View className='flex-row flex-wrap items-center justify-between gap-2'>
-        <View className='flex-row gap-5'>
-          <Figure label={t('day.sun')} value={words.sunHours(day)} tone='sun' />
-          <Figure
-            label={t('day.daylight')}
-            value={format.hours(day.daylightMinutes / MINUTES_PER_HOUR)}
-          />
+      <View className='flex-row items-start gap-2'>
+        <View accessible className='flex-1'>
+          <Typography variant='caption' tone='muted'>
+            {t('day.sun')}
+          </Typography>
+          <Typography variant='title' tone='sun' testID='day-total'>
+            {words.sunHours(day)}
+          </Typography>
+          <Typography variant='body' tone='soft'>
+            {t('day.daylight', { hours: format.hours(day.daylightMinutes / MINUTES_PER_HOUR) })}
+          </Typography>
         </View>
         <Button
           kind='secondary'
           label={format.date(instant, timeZone)}
           isLocked={!allows('otherDays')}
+          className='max-w-[55%]'
           onPress={() => gate('otherDays', () => openSheet('date'))}
         />
       </View>

@@ -1,5 +1,7 @@
 import { useCallback } from 'react'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import Typography from '../../components/controls/Typography'
 import Remark from '../../components/spot/Remark'
 import { useJobResult } from '../../state/useJobResult'
 import { useSpot } from '../../state/useSpot'
@@ -21,8 +23,20 @@ export default function EstimateRange() {
   if (lower === higher && !namesAnEstimate) return null
 
   return (
-    <Remark icon='alert-circle-outline' tone='sun'>
-      {t('estimates', { lower, higher })}
-    </Remark>
+    <View className='gap-1 rounded-2xl bg-sunTint px-2 py-3'>
+      <Remark icon='alert-circle-outline' tone='sun'>
+        {t('estimates.warning')}
+      </Remark>
+      {Object.entries({ lower, higher }).map(([name, hours]) => (
+        <View key={name} accessible className='flex-row items-center gap-2 pl-7 pr-1'>
+          <Typography variant='body' tone='soft' className='flex-1'>
+            {t(`estimates.${name}`)}
+          </Typography>
+          <Typography variant='strong' testID={`total-if-${name}`}>
+            {hours}
+          </Typography>
+        </View>
+      ))}
+    </View>
   )
 }

@@ -10,8 +10,6 @@ import { traceDay } from './SpotDay'
 
 const ESTIMATED_FROM = ['levels', 'neighbours', 'default']
 const LISTED_BLOCKER_COUNT = 3
-// A shed less a storey is still there.
-const LOWEST_HEIGHT_M = 1
 
 export function hasEstimatedHeight(caster) {
   return ESTIMATED_FROM.includes(caster.heightFrom)
@@ -48,13 +46,15 @@ export function mainBlockersOf(spot, day) {
     }))
 }
 
-/** The spot's own building keeps its height, since the spot's height is reckoned from it. */
 function* shiftEstimatesInSteps(spot, shiftM) {
-  const ownBuilding = ownBuildingOf(spot)
-  const shift = (prism) =>
-    prism !== ownBuilding && hasEstimatedHeight(prism.caster)
-      ? { ...prism, heightM: Math.max(LOWEST_HEIGHT_M, prism.heightM + shiftM) }
-      : prism
+  const { surface, wall, floor } = spot
+  function shift(prism) {
+    // A roof under the spot would carry it along, which would hide the change in the others.
+    if (prism === surface.roof || !hasEstimatedHeight(prism.caster)) return prism
+    // Each building keeps its first storey, and the spot's own keeps the floor that was picked.
+    const keptM = Math.min(prism.heightM, floorHeightM(prism === wall?.prism ? floor + 1 : 1))
+    return { ...prism, heightM: Math.max(keptM, prism.heightM + shiftM) }
+  }
   const groups = []
   for (const { prisms } of spot.scene.groups) {
     groups.push(groupOf(prisms.map(shift)))

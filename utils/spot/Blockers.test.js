@@ -1,4 +1,4 @@
-import { boxCaster, treeCaster } from '../../tests/support/casters'
+import { boxCaster, boxCorners, polygonCaster, treeCaster } from '../../tests/support/casters'
 import { BALCONY, blockToTheSouth, houseOverTheSpot } from '../../tests/support/parisBalcony'
 import { spotAmong, sunPathOn } from '../../tests/support/spots'
 import { runToEnd } from '../jobs/Slices'
@@ -54,6 +54,19 @@ test.each(['measured', 'corrected'])('a %s height gives no range', (heightFrom) 
 
 test('the range never lowers a building below its own top floor', () => {
   const topFloor = moveToFloor(spotAmong([houseOverTheSpot({ heightFrom: 'levels' })]), 5)
-  const [lower, higher] = hoursRangeOn('2027-06-21', topFloor)
-  expect(lower).toBe(higher)
+  const sunPath = sunPathOn('2027-06-21', topFloor)
+  const { lower } = runToEnd(estimateRangeInSteps(topFloor, sunPath))
+  expect(lower.sunMinutes).toBe(traceDay(topFloor, sunPath).sunMinutes)
+})
+
+test('in a courtyard the building’s own estimated height gives a range', () => {
+  const court = polygonCaster({
+    center: BALCONY,
+    corners: boxCorners({ widthM: 80, depthM: 80 }),
+    holes: [boxCorners({ northM: -12, widthM: 20, depthM: 20 })],
+    heightM: 20,
+    heightFrom: 'levels',
+  })
+  const [lower, higher] = hoursRangeOn('2027-03-20', moveToFloor(spotAmong([court]), 2))
+  expect(lower - higher).toBeGreaterThan(1)
 })
