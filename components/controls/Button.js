@@ -10,6 +10,7 @@ const KINDS = {
   secondary: { surfaceClass: 'bg-control', tone: 'white' },
   danger: { surfaceClass: 'bg-danger', tone: 'white' },
   link: { surfaceClass: '', tone: 'accent' },
+  quiet: { surfaceClass: '', tone: 'soft' },
 }
 
 /** A labelled button. While `isBusy` it shows a spinner and takes no press. */
