@@ -1,35 +1,24 @@
 import { Group, Paint, Picture } from '@shopify/react-native-skia'
 import { useCallback } from 'react'
-import FigurePin from '../../components/heat/FigurePin'
 import { paintHeatMap } from '../../components/heat/HeatPainting'
 import { usePicture } from '../../components/map/usePicture'
-import { useFormat } from '../../state/useFormat'
 import { useHeatMap } from '../../state/useHeatMap'
 import GroundCanvas from './GroundCanvas'
-import GroundMarker from './GroundMarker'
 
 // The map's street names show through. A picture whose figures no longer hold fades.
 const OPACITY = 0.82
 const OUTDATED_OPACITY = 0.45
 
-/** The heat map on the ground, and the pin on its tapped point. */
+/** The heat map on the ground. */
 export default function HeatOverlay() {
-  const format = useFormat()
-  const { heatMap, staleness, figure } = useHeatMap()
+  const { heatMap, staleness } = useHeatMap()
   const picture = usePicture(useCallback((canvas) => paintHeatMap(canvas, heatMap), [heatMap]))
 
   return (
-    <>
-      <GroundCanvas testID='heat-canvas' origin={heatMap.request.scene.origin}>
-        <Group layer={<Paint opacity={staleness === 'outdated' ? OUTDATED_OPACITY : OPACITY} />}>
-          <Picture picture={picture} />
-        </Group>
-      </GroundCanvas>
-      {figure && (
-        <GroundMarker point={figure.point} anchor='bottom'>
-          <FigurePin text={figure.hours === null ? '?' : format.hours(figure.hours)} />
-        </GroundMarker>
-      )}
-    </>
+    <GroundCanvas testID='heat-canvas' origin={heatMap.request.scene.origin}>
+      <Group layer={<Paint opacity={staleness === 'outdated' ? OUTDATED_OPACITY : OPACITY} />}>
+        <Picture picture={picture} />
+      </Group>
+    </GroundCanvas>
   )
 }

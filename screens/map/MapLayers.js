@@ -6,6 +6,7 @@ import AreaPins from './AreaPins'
 import CenterArrows from './CenterArrows'
 import DrawOverlay from './DrawOverlay'
 import HeatOverlay from './HeatOverlay'
+import HeatPin from './HeatPin'
 import MapStage from './MapStage'
 import PlacePins from './PlacePins'
 import ShadowOverlay from './ShadowOverlay'
@@ -37,6 +38,7 @@ export default function MapLayers() {
       {!isReportOpen && <CenterArrows />}
       <AreaPins />
       <PlacePins />
+      {showsHeat && <HeatPin />}
       {drawing.isDrawing && <DrawOverlay />}
     </MapStage>
   )

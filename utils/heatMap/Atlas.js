@@ -34,7 +34,7 @@ function openCellsBySurface(grid) {
 
 /** Puts a patch beside the last one, or on a new shelf. Returns how a local point maps to it. */
 function addPatch(atlas, patch, cellM) {
-  const last = atlas.patches.at(-1)
+  const last = atlas.patches[atlas.patches.length - 1]
   const fitsBeside = last && last.left + last.columns + patch.columns <= atlas.width
   const left = fitsBeside ? last.left + last.columns : 0
   const top = fitsBeside ? last.top : atlas.height
