@@ -61,10 +61,10 @@ export const uvColors = {
 export const mapColors = {
   blank: '#e8eaed',
   night: 'rgba(15,23,42,0.6)',
-  roof: '#fafaf9',
-  roofEdge: '#a8a29e',
+  roof: '#fdf5e6',
+  roofEdge: '#d9ccb6',
   tree: '#7cbf72',
-  treeEdge: '#3f7d46',
+  treeEdge: '#5ba05a',
   drawing: colors.accent,
   drawingEdge: colors.filled,
   erased: colors.danger,
@@ -78,8 +78,8 @@ const SATELLITE_SHADOW = 'rgba(23,37,84,0.6)'
 /** Shadows, and their casters from above. Over a photo, casters are outlines so that it shows. */
 export const casterLooks = {
   map: {
-    shadow: 'rgba(30,48,110,0.42)',
-    edgeWidthPt: 0.6,
+    shadow: 'rgba(26,48,124,0.44)',
+    edgeWidthPt: 1,
     building: { fill: mapColors.roof, edge: mapColors.roofEdge },
     canopy: { fill: mapColors.tree, edge: mapColors.treeEdge },
     structure: { fill: mapColors.drawing, edge: mapColors.drawingEdge },
@@ -96,8 +96,8 @@ export const casterLooks = {
 /** The faces of standing blocks, as RGB to mix: in shade, under a high sun and under a low one. */
 export const blockMaterials = {
   building: {
-    wall: { shaded: [128, 142, 184], lit: [250, 234, 200], golden: [255, 200, 126] },
-    roof: { shaded: [214, 220, 235], lit: [255, 255, 253], golden: [255, 240, 220] },
+    wall: { shaded: [128, 142, 184], lit: [255, 232, 184], golden: [255, 196, 112] },
+    roof: { shaded: [214, 220, 235], lit: [255, 250, 238], golden: [255, 242, 220] },
   },
   canopy: {
     wall: { shaded: [52, 104, 84], lit: [126, 186, 100], golden: [168, 186, 84] },

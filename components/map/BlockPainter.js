@@ -1,6 +1,7 @@
 import {
   AlphaType,
   BlendMode,
+  ClipOp,
   ColorType,
   FilterMode,
   MipmapMode,
@@ -10,7 +11,9 @@ import {
 } from '@shopify/react-native-skia'
 import { createBlockMesher } from '../../utils/blocks/BlockMesh'
 import { PALETTE_SIZE, paletteBytesFor } from '../../utils/blocks/Palette'
+import { metresPerPointAt } from '../../utils/camera/Ground'
 import { blockMaterials } from '../theme'
+import { CROSSHAIR_RADIUS_PT } from './DirectionArrows'
 
 const PALETTE_FORMAT = {
   ...PALETTE_SIZE,
@@ -34,6 +37,14 @@ function toVertices(mesh) {
   if (!mesh) return null
   const { positions, swatches, indices } = mesh
   return Skia.MakeVertices(VertexMode.Triangles, positions, swatches, undefined, indices)
+}
+
+/** The badge speaks of the ground, which must show in the crosshair even from behind a block. */
+function clipOutCrosshair(canvas, camera, frame) {
+  const { x, y } = frame.toLocal(camera)
+  const radiusM = CROSSHAIR_RADIUS_PT * metresPerPointAt(camera)
+  const rect = { x: x - radiusM, y: y - radiusM, width: 2 * radiusM, height: 2 * radiusM }
+  canvas.clipRRect({ rect, rx: radiusM, ry: radiusM }, ClipOp.Difference, false)
 }
 
 /** Keeps the Skia object that `make` gave for the last input, and disposes of the one before. */
@@ -62,7 +73,9 @@ export function createBlockPainter(scene) {
   return {
     paint(canvas, view, sun) {
       const vertices = shapes.get(view)
-      if (vertices) canvas.drawVertices(vertices, BlendMode.Src, colors.get(sun))
+      if (!vertices) return
+      clipOutCrosshair(canvas, view.camera, scene.frame)
+      canvas.drawVertices(vertices, BlendMode.Src, colors.get(sun))
     },
     dispose() {
       shapes.dispose()

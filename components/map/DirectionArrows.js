@@ -4,10 +4,12 @@ import { toDegrees } from '../../utils/geo/Angles'
 import Typography from '../controls/Typography'
 import { colors, mapColors } from '../theme'
 
+export const CROSSHAIR_RADIUS_PT = 8
 const SIZE_PT = 220
 const LABEL_BOX = { width: 120, height: 40 }
 // A dark rim keeps a line readable on roofs, shadows and photos alike.
 const RIM_PT = 2
+const HEAD_SPREAD = 0.4
 
 const LOOKS = {
   sun: { color: colors.sun, widthPt: 3.5, headPt: 11, tone: 'ink', labelClass: 'bg-sun' },
@@ -19,7 +21,9 @@ function Arrow({ kind, tip }) {
   const { color, widthPt, headPt } = LOOKS[kind]
   const lengthPt = Math.hypot(tip.x, tip.y) - widthPt
   const neckPt = lengthPt - headPt
-  const path = `M8 0 H${neckPt} M${lengthPt} 0 L${neckPt} ${-headPt / 2.5} v${headPt / 1.25} Z`
+  const barbPt = headPt * HEAD_SPREAD
+  const shaft = `M${CROSSHAIR_RADIUS_PT} 0 H${neckPt}`
+  const path = `${shaft} M${lengthPt} 0 L${neckPt} ${-barbPt} V${barbPt} Z`
   return (
     <G
       transform={`rotate(${toDegrees(Math.atan2(tip.y, tip.x)).toFixed(2)})`}
@@ -56,8 +60,8 @@ function ArrowLabel({ kind, label, description, labelCenter }) {
 function Crosshair() {
   return (
     <G fill='none'>
-      <Circle r={7.5} stroke={colors.white} strokeWidth={5} />
-      <Circle r={7.5} stroke={colors.ink} strokeWidth={2.5} />
+      <Circle r={CROSSHAIR_RADIUS_PT} stroke={colors.white} strokeWidth={5} />
+      <Circle r={CROSSHAIR_RADIUS_PT} stroke={colors.ink} strokeWidth={2.5} />
       <Circle r={1.5} fill={colors.ink} />
     </G>
   )

@@ -1,77 +1,92 @@
-// The blocks in view as one mesh. Skia has no depth buffer, so faces are listed far to near.
+// The blocks in view as one mesh of triangles, far to near. It is made afresh for every frame.
 
-import { metresPerPointAt } from '../camera/Ground'
 import { toBlock } from './Block'
+import { createDepthSorter } from './DepthSorter'
 import { growthAt, sightOf } from './Sight'
 
-// A corner makes at most five vertices, and Skia's indices end at 65,535.
-const MAX_CORNERS = 13000
-// Faces are dealt into slices by depth, which is much quicker than sorting them.
-const SLICE_COUNT = 1024
-const SLICED_DEPTH_IN_FOCAL_LENGTHS = 3
+// One for the roof and four for the wall that starts there.
+const VERTICES_PER_CORNER = 5
+// Two for the wall, and fewer than two for the roof however many courtyards it has.
+const TRIANGLES_PER_CORNER = 4
+// Skia's indices have 16 bits.
+const MAX_CORNERS = Math.floor(2 ** 16 / VERTICES_PER_CORNER)
 
-function createDepthSlices({ camera, viewport }, { eye, gaze }) {
-  const deepestM = SLICED_DEPTH_IN_FOCAL_LENGTHS * viewport.focalLengthPt * metresPerPointAt(camera)
-  const slicesPerM = SLICE_COUNT / deepestM
-  const perX = gaze.x * slicesPerM
-  const perY = gaze.y * slicesPerM
-  const perUp = gaze.up * slicesPerM
-  // A whole number, so that a pan doesn't change which faces share a slice, and make them flicker.
-  const atOrigin = Math.round(eye.heightM * slicesPerM - eye.x * perX - eye.y * perY)
-  const slices = new Array(SLICE_COUNT).fill(null)
-
-  return {
-    /** The list of indices that takes a face with its middle here. */
-    sliceAt(x, y, upM) {
-      let slice = Math.floor(atOrigin + x * perX + y * perY + upM * perUp)
-      if (slice < 0) slice = 0
-      if (slice >= SLICE_COUNT) slice = SLICE_COUNT - 1
-      return (slices[slice] ??= [])
-    },
-    farToNear: () => [].concat(...slices.filter(Boolean).reverse()),
+function cornerCountOf(prisms) {
+  let count = 0
+  for (const { rings } of prisms) {
+    for (const ring of rings) count += ring.length / 2
   }
-}
-
-function spreadFrom(eye, { x, y }, spread) {
-  return { x: eye.x + (x - eye.x) * spread, y: eye.y + (y - eye.y) * spread }
-}
-
-function appendBlock({ positions, swatches, sliceAt }, block, { eye, spreadAt }) {
-  const { heightM, corners } = block
-  const roofSpread = spreadAt(heightM)
-  const tops = corners.map((corner) => spreadFrom(eye, corner, roofSpread))
-
-  const roofStart = positions.length
-  positions.push(...tops)
-  swatches.push(...block.roofSwatch)
-  for (const { a, b, c, x, y } of block.roofTriangles) {
-    sliceAt(x, y, heightM).push(roofStart + a, roofStart + b, roofStart + c)
-  }
-
-  for (const { from, to, outward, footM, x, y, swatch } of block.walls) {
-    const facesEye = (eye.x - x) * outward.x + (eye.y - y) * outward.y > 0
-    if (!facesEye) continue
-    const at = positions.length
-    if (footM === 0) {
-      positions.push(corners[from], corners[to], tops[from], tops[to])
-    } else {
-      const footSpread = spreadAt(footM)
-      const fromFoot = spreadFrom(eye, corners[from], footSpread)
-      positions.push(fromFoot, spreadFrom(eye, corners[to], footSpread), tops[from], tops[to])
-    }
-    swatches.push(swatch[0], swatch[1], swatch[2], swatch[3])
-    sliceAt(x, y, (footM + heightM) / 2).push(at, at + 1, at + 2, at + 1, at + 3, at + 2)
-  }
+  return count
 }
 
 /** All of the prisms, or the tallest of them when there are more than one mesh can hold. */
 function thoseThatFit(prisms) {
-  const cornersIn = ({ rings }) => rings.reduce((count, ring) => count + ring.length / 2, 0)
-  if (prisms.reduce((count, prism) => count + cornersIn(prism), 0) <= MAX_CORNERS) return prisms
+  if (cornerCountOf(prisms) <= MAX_CORNERS) return prisms
   let cornerCount = 0
   return prisms
     .sort((a, b) => b.heightM - a.heightM)
-    .filter((prism) => (cornerCount += cornersIn(prism)) <= MAX_CORNERS)
+    .filter((prism) => {
+      cornerCount += cornerCountOf([prism])
+      return cornerCount <= MAX_CORNERS
+    })
+}
+
+/** It writes by index: on Hermes, `push` and `for…of` for each vertex would double a frame's time. */
+function createMeshBuilder(sight, cornerCount) {
+  const { eye, spreadAt } = sight
+  const { sliceAt, add, listFarToNear } = createDepthSorter(
+    sight,
+    cornerCount * TRIANGLES_PER_CORNER
+  )
+  const positions = new Array(cornerCount * VERTICES_PER_CORNER)
+  const swatchLists = []
+  let count = 0
+
+  function raise({ x, y }, spread) {
+    return { x: eye.x + (x - eye.x) * spread, y: eye.y + (y - eye.y) * spread }
+  }
+
+  function addRoof({ heightM, corners, roofSwatch, roofTriangles }) {
+    const first = count
+    const spread = spreadAt(heightM)
+    count += corners.length
+    for (let at = 0; at < corners.length; at++) positions[first + at] = raise(corners[at], spread)
+    swatchLists.push(roofSwatch)
+    for (let at = 0; at < roofTriangles.length; at++) {
+      const { a, b, c, x, y } = roofTriangles[at]
+      add(sliceAt(x, y, heightM), first + a, first + b, first + c)
+    }
+  }
+
+  function addWall({ from, to, footM, x, y, swatch }, { heightM, corners }, roofStart) {
+    const first = count
+    count += 4
+    positions[first] = footM > 0 ? raise(corners[from], spreadAt(footM)) : corners[from]
+    positions[first + 1] = footM > 0 ? raise(corners[to], spreadAt(footM)) : corners[to]
+    positions[first + 2] = positions[roofStart + from]
+    positions[first + 3] = positions[roofStart + to]
+    swatchLists.push(swatch)
+    const slice = sliceAt(x, y, (footM + heightM) / 2)
+    add(slice, first, first + 1, first + 2)
+    add(slice, first + 1, first + 3, first + 2)
+  }
+
+  function addBlock(block) {
+    const roofStart = count
+    addRoof(block)
+    for (let at = 0; at < block.walls.length; at++) {
+      const wall = block.walls[at]
+      const facesEye = (eye.x - wall.x) * wall.outward.x + (eye.y - wall.y) * wall.outward.y > 0
+      if (facesEye) addWall(wall, block, roofStart)
+    }
+  }
+
+  function finish() {
+    positions.length = count
+    return { positions, swatches: [].concat(...swatchLists), indices: listFarToNear() }
+  }
+
+  return { addBlock, finish }
 }
 
 /**
@@ -85,19 +100,16 @@ export function createBlockMesher(scene) {
   return (view) => {
     if (growthAt(view.camera) === 0) return null
     const sight = sightOf(view, scene.frame)
-    const prisms = scene.groups
-      .filter(sight.maySee)
-      .flatMap((group) => group.prisms.filter(sight.maySee))
+    const prisms = thoseThatFit(
+      scene.groups.filter(sight.maySee).flatMap((group) => group.prisms.filter(sight.maySee))
+    )
+    if (prisms.length === 0) return null
 
-    const { sliceAt, farToNear } = createDepthSlices(view, sight)
-    const mesh = { positions: [], swatches: [], sliceAt }
-    for (const prism of thoseThatFit(prisms)) {
+    const builder = createMeshBuilder(sight, cornerCountOf(prisms))
+    for (const prism of prisms) {
       if (!blocksByPrism.has(prism)) blocksByPrism.set(prism, toBlock(prism, scene))
-      appendBlock(mesh, blocksByPrism.get(prism), sight)
+      builder.addBlock(blocksByPrism.get(prism))
     }
-    const indices = farToNear()
-    return indices.length > 0
-      ? { positions: mesh.positions, swatches: mesh.swatches, indices }
-      : null
+    return builder.finish()
   }
 }

@@ -13,10 +13,10 @@ const COLUMN_DEG = 360 / PALETTE_SIZE.width
 
 // Light runs from 0, a material's shaded colour, to 1, its lit one. Even a grazing sun gives this
 // much, so that a lit face is never mistaken for a shaded one.
-const GRAZING_LIGHT = 0.6
+const GRAZING_LIGHT = 0.72
 // The sky alone gives up to this much, which tells two shaded walls apart at their corner.
 const SKY_LIGHT = 0.22
-const FOOT_BRIGHTNESS = 0.84
+const FOOT_BRIGHTNESS = 0.87
 // A roof dims a little from one side to the other, which parts it from the roof next door.
 const ROOF_SIDE_BRIGHTNESS = 0.955
 // Sunlight turns from white to gold as the sun sinks from here.

@@ -4,6 +4,7 @@
 
 import { eyeOf, metresPerPointAt, visibleCornersOf } from '../camera/Ground'
 import { clamp } from '../camera/Mercator'
+import { FARTHEST_DEPTH } from '../camera/Projection'
 import { toRadians } from '../geo/Angles'
 import { outwardOf } from './Footprint'
 
@@ -29,8 +30,8 @@ function bordersOf(corners, eye) {
 }
 
 /**
- * @returns `{eye, gaze, spreadAt, maySee}` in the frame's metres. A point's depth in the view grows
- *   by `gaze.x`, `gaze.y` and `gaze.up` for each metre east, north and up.
+ * @returns `{eye, gaze, deepestM, spreadAt, maySee}` in the frame's metres. A point's depth in the
+ *   view grows by `gaze.x`, `gaze.y` and `gaze.up` for each metre east, north and up.
  */
 export function sightOf({ camera, viewport }, frame) {
   const eye = eyeOf(camera, viewport, frame)
@@ -61,5 +62,6 @@ export function sightOf({ camera, viewport }, frame) {
     return true
   }
 
-  return { eye, gaze, spreadAt, maySee }
+  const deepestM = FARTHEST_DEPTH * viewport.focalLengthPt * metresPerPointAt(camera)
+  return { eye, gaze, deepestM, spreadAt, maySee }
 }

@@ -9,7 +9,7 @@ import { offsetOf, pointAtOffset } from './Mercator'
 
 // A tilted view ends where things look this many times smaller than at its centre. That is well
 // short of the horizon, beyond which a projection shows what is behind the camera.
-const FARTHEST_DEPTH = 3
+export const FARTHEST_DEPTH = 3
 
 /** The row-major 3×3 matrix from `(eastPt, northPt)`, an offset on the flat map, to the screen. */
 export function mapMatrixOf({ headingDeg, tiltDeg }, { widthPt, heightPt, focalLengthPt }) {
