@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { limitCamera } from '../../utils/camera/Limits'
 
 export const BERLIN = { lat: 52.52, lon: 13.4 }

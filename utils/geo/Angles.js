@@ -1,24 +1,20 @@
-// Angles in degrees. These are worklets, so that gesture arithmetic can use them too.
+// Angles in degrees.
 
 export function toRadians(angleDeg) {
-  'worklet'
   return (angleDeg * Math.PI) / 180
 }
 
 export function toDegrees(angleRad) {
-  'worklet'
   return (angleRad * 180) / Math.PI
 }
 
 /** The same direction, from 0 up to 360. */
 export function wrapBearing(angleDeg) {
-  'worklet'
   return ((angleDeg % 360) + 360) % 360
 }
 
 /** The same longitude, or difference of two angles, from −180 to 180. */
 export function wrapLongitude(angleDeg) {
-  'worklet'
   return Math.abs(angleDeg) <= 180 ? angleDeg : wrapBearing(angleDeg + 180) - 180
 }
 
