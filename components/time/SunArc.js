@@ -1,54 +1,14 @@
-import { useMemo } from 'react'
-import { useTranslation } from 'react-i18next'
-import { Gesture } from 'react-native-gesture-handler'
-import { interpolate, useSharedValue } from 'react-native-reanimated'
+import { memo, useMemo } from 'react'
 import { plotSunArc } from '../../utils/sun/ArcPlot'
-import Typography from '../controls/Typography'
-import { TOUCH_TARGET_PT } from '../theme'
-import AdjustableTime from './AdjustableTime'
+import ScrubArea from './ScrubArea'
 import SunArcCurve from './SunArcCurve'
+import { useSunDrag } from './useSunDrag'
 
-// Room for the sun's halo, and underneath for the caption.
+// Room for the sun's halo, and underneath for a caption.
 const MARGINS_PT = { side: 22, top: 15, bottom: 20 }
 
-/** A touch on the sun picks it up where it is. A touch anywhere else brings the sun there. */
-function useSunDrag({ instants, xsPt }, { position, hold, release }) {
-  const gripPt = useSharedValue(0)
-
-  return useMemo(() => {
-    function followFinger({ x }) {
-      'worklet'
-      position.set(interpolate(x - gripPt.get(), xsPt, instants, 'clamp'))
-    }
-    function pickUp(event) {
-      'worklet'
-      hold()
-      const fromSunPt = event.x - interpolate(position.get(), instants, xsPt, 'clamp')
-      gripPt.set(Math.abs(fromSunPt) <= TOUCH_TARGET_PT / 2 ? fromSunPt : 0)
-      followFinger(event)
-    }
-    return Gesture.Pan()
-      .withTestId('sun-arc')
-      .minDistance(0)
-      .maxPointers(1)
-      .onBegin(pickUp)
-      .onUpdate(followFinger)
-      .onFinalize(release)
-  }, [instants, xsPt, position, hold, release, gripPt])
-}
-
 /** The sun's path over `day` at `point`, with a sun that sets the time when dragged. */
-export default function SunArc({
-  day,
-  point,
-  scrubber,
-  widthPt,
-  heightPt,
-  caption,
-  valueText,
-  onStep,
-}) {
-  const { t } = useTranslation('time')
+function SunArc({ day, point, scrubber, widthPt, heightPt }) {
   const plot = useMemo(
     () =>
       plotSunArc(day, point, {
@@ -62,18 +22,10 @@ export default function SunArc({
   const drag = useSunDrag(plot, scrubber)
 
   return (
-    <>
-      <Typography isCompact variant='caption' tone='soft' className='absolute bottom-1 self-center'>
-        {caption}
-      </Typography>
-      <AdjustableTime gesture={drag} label={t('arc.label')} valueText={valueText} onStep={onStep}>
-        <SunArcCurve
-          plot={plot}
-          position={scrubber.position}
-          widthPt={widthPt}
-          heightPt={heightPt}
-        />
-      </AdjustableTime>
-    </>
+    <ScrubArea gesture={drag} scrubber={scrubber}>
+      <SunArcCurve plot={plot} position={scrubber.position} widthPt={widthPt} heightPt={heightPt} />
+    </ScrubArea>
   )
 }
+
+export default memo(SunArc)

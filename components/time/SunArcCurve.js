@@ -1,5 +1,4 @@
-import { memo } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 import Animated, { interpolate, useAnimatedProps, useAnimatedStyle } from 'react-native-reanimated'
 import Svg, {
   Circle,
@@ -80,10 +79,10 @@ function TravelledPath({ plot, position }) {
 }
 
 /** Draws a plot from utils/sun/ArcPlot.js, with the sun at the shared instant `position`. */
-function SunArcCurve({ plot, position, widthPt, heightPt }) {
+export default function SunArcCurve({ plot, position, widthPt, heightPt }) {
   const { xsPt, ysPt, horizonYPt } = plot
   return (
-    <View aria-hidden className='pointer-events-none'>
+    <>
       <Svg width={widthPt} height={heightPt}>
         <Defs>
           <LinearGradient id='arcSky' x1={0} y1={0} x2={0} y2={1}>
@@ -119,11 +118,9 @@ function SunArcCurve({ plot, position, widthPt, heightPt }) {
         <TravelledPath plot={plot} position={position} />
       </Svg>
       <SunDot plot={plot} position={position} />
-    </View>
+    </>
   )
 }
-
-export default memo(SunArcCurve)
 
 const styles = StyleSheet.create({
   sun: { position: 'absolute', left: -HALO_RADIUS_PT, top: -HALO_RADIUS_PT },

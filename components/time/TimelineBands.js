@@ -1,4 +1,4 @@
-import { Canvas, Group, Rect } from '@shopify/react-native-skia'
+import { Canvas, Group, Points, Rect } from '@shopify/react-native-skia'
 import { memo, useMemo } from 'react'
 import { useDerivedValue } from 'react-native-reanimated'
 import { bandSpansBetween } from '../../utils/sun/BandSpans'
@@ -22,16 +22,42 @@ function tickKindAt(instant, { dayStart, fullHours }) {
   return fullHours.some((fullHour) => fullHour.instant === instant) ? 'hour' : 'quarter'
 }
 
-function ticksOf(day, spans) {
-  const ticks = []
-  for (let instant = day.dayStart; instant < day.dayEnd; instant += TICK_STEP_MS) {
-    ticks.push({
-      xPt: timelinePtBetween(day.dayStart, instant),
-      heightPt: TICK_HEIGHTS_PT[tickKindAt(instant, day)],
-      color: TICK_COLORS[spans.find((span) => instant < span.end).band],
-    })
+/** The two ends of each tick that falls within a span. */
+function tickEndsIn({ start, end }, day) {
+  const firstTick = Math.ceil(start / TICK_STEP_MS) * TICK_STEP_MS
+  const ends = []
+  for (let instant = firstTick; instant < end; instant += TICK_STEP_MS) {
+    const x = timelinePtBetween(day.dayStart, instant)
+    const heightPt = TICK_HEIGHTS_PT[tickKindAt(instant, day)]
+    ends.push({ x, y: BANDS_HEIGHT_PT }, { x, y: BANDS_HEIGHT_PT - heightPt })
   }
-  return ticks
+  return ends
+}
+
+function Band({ span, day }) {
+  const tickEnds = tickEndsIn(span, day)
+  return (
+    <>
+      <Rect
+        x={timelinePtBetween(day.dayStart, span.start)}
+        y={0}
+        width={timelinePtBetween(span.start, span.end)}
+        height={BANDS_HEIGHT_PT}
+        color={bandColors[span.band]}
+        // Smoothed edges would show the dock between two bands.
+        antiAlias={false}
+      />
+      {tickEnds.length > 0 && (
+        <Points
+          mode='lines'
+          points={tickEnds}
+          color={TICK_COLORS[span.band]}
+          opacity={TICK_OPACITY}
+          strokeWidth={1}
+        />
+      )}
+    </>
+  )
 }
 
 /** Each day is drawn from its own start, since Skia's numbers are too coarse for an instant. */
@@ -44,29 +70,9 @@ function DayBands({ day, point, position, needleXPt }) {
 
   return (
     <Group transform={transform}>
-      {spans.map(({ band, start, end }) => (
-        <Rect
-          key={start}
-          x={timelinePtBetween(dayStart, start)}
-          width={timelinePtBetween(start, end)}
-          height={BANDS_HEIGHT_PT}
-          color={bandColors[band]}
-          // Smoothed edges would show the dock between two bands.
-          antiAlias={false}
-        />
+      {spans.map((span) => (
+        <Band key={span.start} span={span} day={day} />
       ))}
-      <Group opacity={TICK_OPACITY}>
-        {ticksOf(day, spans).map(({ xPt, heightPt, color }) => (
-          <Rect
-            key={xPt}
-            x={xPt - 0.5}
-            y={BANDS_HEIGHT_PT - heightPt}
-            width={1}
-            height={heightPt}
-            color={color}
-          />
-        ))}
-      </Group>
     </Group>
   )
 }

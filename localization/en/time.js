@@ -1,5 +1,6 @@
 export default {
   now: 'Now',
+  nowShort: 'Now',
   timeline: 'Timeline',
   clock: {
     exact: '{{time}}, {{date}}, {{zone}}',

@@ -1,5 +1,6 @@
 export default {
   now: 'Ahora',
+  nowShort: 'Ahora',
   timeline: 'Línea de tiempo',
   clock: {
     exact: '{{time}}, {{date}}, {{zone}}',

@@ -1,5 +1,6 @@
 export default {
-  now: 'Direct',
+  now: 'Maintenant',
+  nowShort: 'Maint.',
   timeline: 'Frise horaire',
   clock: {
     exact: '{{time}}, {{date}}, {{zone}}',

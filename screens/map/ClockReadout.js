@@ -25,12 +25,17 @@ export default function ClockReadout() {
     <View
       accessible
       aria-label={t(isZoneApproximate ? 'clock.approximate' : 'clock.exact', { time, date, zone })}
-      className='items-center'
+      className='flex-1 items-center'
     >
-      <Typography isCompact variant='clock'>
+      <Typography isCompact variant='clock' className='leading-6'>
         {isZoneApproximate ? `≈ ${time}` : time}
       </Typography>
-      <Typography isCompact variant='caption' tone={isToday ? 'muted' : 'sun'}>
+      <Typography
+        isCompact
+        variant='caption'
+        className='text-center'
+        tone={isToday ? 'muted' : 'sun'}
+      >
         {`${date} · ${zone}`}
       </Typography>
     </View>

@@ -15,11 +15,10 @@ const NowPill = memo(function NowPill({ isLive, onPress }) {
       onPress={onPress}
     >
       <View
-        className={`h-8 min-w-16 flex-row items-center justify-center gap-1.5 rounded-xl px-2.5 ${isLive ? 'bg-accentTint' : 'bg-filled'}`}
+        className={`h-8 min-w-16 items-center justify-center rounded-xl px-2.5 ${isLive ? 'bg-accentTint' : 'bg-filled'}`}
       >
-        {isLive && <View className='h-1.5 w-1.5 rounded-full bg-accent' />}
         <Typography isCompact variant='strong' tone={isLive ? 'accent' : 'white'}>
-          {t('now')}
+          {t('nowShort')}
         </Typography>
       </View>
     </Tappable>

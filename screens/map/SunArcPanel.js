@@ -2,6 +2,8 @@ import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useWindowDimensions } from 'react-native'
 import FloatingPanel from '../../components/controls/FloatingPanel'
+import Typography from '../../components/controls/Typography'
+import AdjustableTime from '../../components/time/AdjustableTime'
 import SunArc from '../../components/time/SunArc'
 import { useFormat } from '../../state/useFormat'
 import { useTimeActions, useViewedDay, useViewedTime } from '../../state/useViewedTime'
@@ -30,16 +32,22 @@ function OpenPanel() {
 
   return (
     <FloatingPanel className='items-center'>
-      <SunArc
-        day={day}
-        point={day.point}
-        scrubber={scrubber}
-        widthPt={width - 2 * SIDE_INSET_PT}
-        heightPt={height < SHORT_SCREEN_PT ? HEIGHTS_PT.shortScreen : HEIGHTS_PT.tallScreen}
-        caption={caption}
+      <Typography isCompact variant='caption' tone='soft' className='absolute bottom-1'>
+        {caption}
+      </Typography>
+      <AdjustableTime
+        label={t('arc.label')}
         valueText={format.time(instant, day.timeZone)}
         onStep={(stepMs) => setInstant(instant + stepMs)}
-      />
+      >
+        <SunArc
+          day={day}
+          point={day.point}
+          scrubber={scrubber}
+          widthPt={width - 2 * SIDE_INSET_PT}
+          heightPt={height < SHORT_SCREEN_PT ? HEIGHTS_PT.shortScreen : HEIGHTS_PT.tallScreen}
+        />
+      </AdjustableTime>
     </FloatingPanel>
   )
 }

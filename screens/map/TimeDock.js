@@ -9,13 +9,11 @@ export default function TimeDock() {
   return (
     <View>
       <View className='min-h-11 flex-row items-center gap-1 px-3'>
-        <View className='flex-1 items-start'>
+        <View className='min-w-16 max-w-28'>
           <DaylightReadout />
         </View>
         <ClockReadout />
-        <View className='flex-1 items-end'>
-          <NowButton />
-        </View>
+        <NowButton />
       </View>
       <ViewedTimeline />
     </View>

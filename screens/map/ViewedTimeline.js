@@ -1,4 +1,6 @@
 import { useCallback, useMemo } from 'react'
+import { useTranslation } from 'react-i18next'
+import AdjustableTime from '../../components/time/AdjustableTime'
 import Timeline from '../../components/time/Timeline'
 import { useFormat } from '../../state/useFormat'
 import { useGate } from '../../state/useGate'
@@ -17,6 +19,7 @@ function labelDay(day, timeZone, format) {
 
 /** The timeline, tied to the viewed time and to the plan's limit on days. */
 export default function ViewedTimeline() {
+  const { t } = useTranslation('time')
   const format = useFormat()
   const gate = useGate()
   const { instant, now } = useViewedTime()
@@ -40,16 +43,16 @@ export default function ViewedTimeline() {
   }
 
   return (
-    <Timeline
-      days={days}
-      point={point}
-      now={now}
-      scrubber={scrubber}
-      onlyDay={onlyDay}
-      valueText={format.time(instant, timeZone)}
-      Strip={SpotStrip}
-      onStep={step}
-      onPassLimit={askForOtherDay}
-    />
+    <AdjustableTime label={t('timeline')} valueText={format.time(instant, timeZone)} onStep={step}>
+      <Timeline
+        days={days}
+        point={point}
+        now={now}
+        scrubber={scrubber}
+        onlyDay={onlyDay}
+        Strip={SpotStrip}
+        onPassLimit={askForOtherDay}
+      />
+    </AdjustableTime>
   )
 }
