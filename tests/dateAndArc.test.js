@@ -1,5 +1,5 @@
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
-import { act, fireEvent, screen } from '@testing-library/react-native'
+import androidDialog from '@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker'
+import { fireEvent, screen } from '@testing-library/react-native'
 import { Dimensions, Platform } from 'react-native'
 import { readBadge } from './support/badge'
 import { drag } from './support/gestures'
@@ -28,14 +28,15 @@ const openCalendar = Platform.select({
     }
   },
   async android() {
-    const open = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {})
+    let answer
+    androidDialog.open.mockReturnValue(new Promise((resolve) => (answer = resolve)))
     await press('Date')
     await press('Open the calendar')
-    const [{ value, onValueChange }] = open.mock.lastCall
+    const [{ value }] = androidDialog.open.mock.lastCall
     return {
-      shown: value,
+      shown: new Date(value),
       async pick(date) {
-        act(() => onValueChange({ nativeEvent: { timestamp: date.getTime() } }, date))
+        answer({ action: 'dateSetAction', timestamp: date.getTime() })
         await settle()
       },
     }
