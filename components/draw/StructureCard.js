@@ -65,8 +65,8 @@ export default function StructureCard({
       </View>
       <View className='flex-row border-t border-separator'>
         <Button
-          kind='link'
-          icon='pencil-outline'
+          kind='quiet'
+          icon='create-outline'
           label={t('common:edit')}
           aria-label={t('list.edit', { name })}
           isLocked={isLocked}
@@ -74,7 +74,7 @@ export default function StructureCard({
           onPress={onEdit}
         />
         <Button
-          kind='link'
+          kind='quiet'
           icon='trash-outline'
           label={t('common:delete')}
           aria-label={t('list.delete', { name })}

@@ -9,6 +9,7 @@ export default {
   },
   label: 'Label (optional)',
   cancel: 'Cancel',
+  openList: 'Structures',
   undo: 'Undo',
   corner: 'Corner',
   cornerHint: 'Adds a corner at the centre of the map',
@@ -20,7 +21,7 @@ export default {
     noArea: 'The corners are in a line: add another',
     tooLarge: 'Too large: bring the corners closer',
     ready: 'Corners: {{corners}}. Drag one to move it.',
-    erases: 'Erases buildings: {{buildings}}, trees: {{trees}}',
+    erases: 'What is marked in red will be erased',
     erasesNothing: 'Nothing to erase yet: surround the middle of a building or tree',
   },
   faults: {

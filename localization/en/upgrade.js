@@ -37,7 +37,7 @@ export default {
     },
   },
   coverage:
-    'You have building and tree data for: {{areas}}. Elsewhere, add your area from a file, which is free, or draw it.',
+    'Building or tree data is included for these areas only: {{areas}}. Elsewhere, add your area from a file for free, or draw it with Pro.',
   products: {
     month: { name: 'Monthly', terms: 'per month', buy: 'Subscribe for {{price}} a month' },
     year: { name: 'Yearly', terms: 'per year', buy: 'Subscribe for {{price}} a year' },

@@ -9,6 +9,7 @@ export default {
   },
   label: 'Nombre (opcional)',
   cancel: 'Cancelar',
+  openList: 'Lista',
   undo: 'Deshacer',
   corner: 'Esquina',
   cornerHint: 'Añade una esquina en el centro del mapa',
@@ -16,11 +17,11 @@ export default {
   guide: {
     zoomIn: 'Acerca el mapa para dibujar',
     tooFewCorners: 'Toca el mapa en cada esquina',
-    crossesItself: 'Dos lados se cruzan: mueve o añade una esquina',
+    crossesItself: 'Lados cruzados: mueve o añade una esquina',
     noArea: 'Las esquinas están en línea: añade otra',
     tooLarge: 'Demasiado grande: acerca las esquinas',
     ready: 'Esquinas: {{corners}}. Arrastra una para moverla.',
-    erases: 'Borra edificios: {{buildings}}, árboles: {{trees}}',
+    erases: 'Se borrará lo marcado en rojo',
     erasesNothing: 'Nada que borrar: rodea el centro de un edificio o un árbol',
   },
   faults: {

@@ -40,7 +40,7 @@ export default {
     },
   },
   coverage:
-    'Tienes datos de edificios y árboles de: {{areas}}. En otros sitios, añade gratis tu zona desde un archivo, o dibújala.',
+    'Solo se incluyen edificios o árboles de estas zonas: {{areas}}. En otros sitios, añade gratis la tuya desde un archivo, o dibújala con Pro.',
   products: {
     month: { name: 'Mensual', terms: 'al mes', buy: 'Suscribirse por {{price}} al mes' },
     year: { name: 'Anual', terms: 'al año', buy: 'Suscribirse por {{price}} al año' },

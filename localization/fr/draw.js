@@ -9,6 +9,7 @@ export default {
   },
   label: 'Nom (facultatif)',
   cancel: 'Quitter',
+  openList: 'Liste',
   undo: 'Annuler',
   corner: 'Angle',
   cornerHint: 'Ajoute un angle au centre de la carte',
@@ -16,11 +17,11 @@ export default {
   guide: {
     zoomIn: 'Zoomez pour dessiner',
     tooFewCorners: 'Touchez la carte à chaque angle',
-    crossesItself: 'Deux côtés se croisent : déplacez ou ajoutez un angle',
+    crossesItself: 'Côtés croisés : déplacez ou ajoutez un angle',
     noArea: 'Les angles sont alignés : ajoutez-en un autre',
     tooLarge: 'Trop grand : rapprochez les angles',
     ready: 'Angles : {{corners}}. Glissez-en un pour le déplacer.',
-    erases: 'Bâtiments effacés : {{buildings}}, arbres : {{trees}}',
+    erases: 'Ce qui est en rouge sera effacé',
     erasesNothing: 'Rien à effacer : entourez le centre d’un bâtiment ou d’un arbre',
   },
   faults: {

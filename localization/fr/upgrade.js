@@ -39,7 +39,7 @@ export default {
     },
   },
   coverage:
-    'Vous avez les bâtiments et les arbres de : {{areas}}. Ailleurs, ajoutez gratuitement votre zone depuis un fichier, ou dessinez-la.',
+    'Les bâtiments ou les arbres ne sont fournis que pour ces zones : {{areas}}. Ailleurs, ajoutez gratuitement la vôtre depuis un fichier, ou dessinez-la avec Pro.',
   products: {
     month: { name: 'Mensuel', terms: 'par mois', buy: 'S’abonner pour {{price}} par mois' },
     year: { name: 'Annuel', terms: 'par an', buy: 'S’abonner pour {{price}} par an' },

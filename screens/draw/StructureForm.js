@@ -16,7 +16,7 @@ export default function StructureForm({ control }) {
   const error = useFormState({ control }).errors.height
 
   return (
-    <View className='gap-1 px-3'>
+    <View className='gap-0.5 px-3'>
       <View className='flex-row gap-2'>
         <View className='w-28'>
           <HeightField control={control} isCompact />
@@ -32,7 +32,7 @@ export default function StructureForm({ control }) {
           />
         </View>
       </View>
-      <Typography variant='body' tone={error ? 'error' : 'muted'} aria-live='polite' isCompact>
+      <Typography variant='caption' tone={error ? 'error' : 'muted'} aria-live='polite' isCompact>
         {error?.message ?? t('height.range', { max })}
       </Typography>
     </View>

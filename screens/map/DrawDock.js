@@ -37,7 +37,7 @@ function DrawTools() {
       <ToolButton icon='close' label={t('cancel')} onPress={drawing.cancel} />
       <ToolButton
         icon='shapes-outline'
-        label={t('list.title')}
+        label={t('openList')}
         onPress={() => navigate('Structures')}
       />
       <ToolButton
@@ -78,7 +78,7 @@ export default function DrawDock() {
     )
   }
   return (
-    <View className='grow justify-end'>
+    <View className='grow justify-between pt-1.5'>
       <StructureForm control={control} />
       <DrawTools />
     </View>

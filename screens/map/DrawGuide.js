@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 import FloatingPanel from '../../components/controls/FloatingPanel'
 import Typography from '../../components/controls/Typography'
 import { useCamera } from '../../state/useCamera'
 import { useDrawing } from '../../state/useDrawing'
 import { useErasedPrisms } from '../../state/useErasedPrisms'
-import { isTree } from '../../utils/shadow/Surface'
+import DaylightShortcut from './DaylightShortcut'
 
 /** One line over the map that says what to do next, or what an eraser will remove. */
 export default function DrawGuide() {
@@ -17,16 +18,20 @@ export default function DrawGuide() {
     if (isZoomedOut) return t('guide.zoomIn')
     if (fault) return t(`guide.${fault}`)
     if (!erased) return t('guide.ready', { corners: vertices.length })
-    if (erased.prisms.length === 0) return t('guide.erasesNothing')
-    const trees = erased.prisms.filter(isTree).length
-    return t('guide.erases', { buildings: erased.prisms.length - trees, trees })
+    return t(erased.prisms.length > 0 ? 'guide.erases' : 'guide.erasesNothing')
   }
 
   return (
-    <FloatingPanel pointerEvents='none' className='self-center px-3 py-2'>
-      <Typography variant='body' isCompact aria-live='polite' className='text-center'>
-        {advice()}
-      </Typography>
-    </FloatingPanel>
+    <View pointerEvents='box-none' className='gap-2'>
+      {/* The timeline is away, and a drawing has no shadow at night. */}
+      <View className='max-w-full self-center'>
+        <DaylightShortcut />
+      </View>
+      <FloatingPanel pointerEvents='none' className='self-center px-3 py-2'>
+        <Typography variant='body' isCompact aria-live='polite' className='text-center'>
+          {advice()}
+        </Typography>
+      </FloatingPanel>
+    </View>
   )
 }

@@ -36,7 +36,7 @@ export default function Offer({ feature, onRestore, children }) {
       {children}
       <View className='-mb-3 gap-2'>
         <Typography variant='body' tone='soft'>
-          {t('coverage', { areas: bundledAreas.map((area) => area.name).join(' · ') })}
+          {t('coverage', { areas: bundledAreas.map((area) => area.name).join(', ') })}
         </Typography>
         <Typography variant='caption' tone='muted'>
           {t('smallPrint')}

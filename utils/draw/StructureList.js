@@ -26,6 +26,7 @@ export function withSavedStructure(structures, fields, now) {
     correctsCasterId ? correctsCasterId === fields.correctsCasterId : id === fields.id
   const updatedAt = new Date(now).toISOString()
   const fresh = { id: fields.id, label: null, createdAt: updatedAt }
-  const { isOff, ...earlier } = structures.find(isSame) ?? fresh
-  return withStructure(structures, { ...earlier, ...fields, id: earlier.id, updatedAt })
+  const earlier = structures.find(isSame) ?? fresh
+  const { isOff, ...saved } = { ...earlier, ...fields, id: earlier.id, updatedAt }
+  return withStructure(structures, saved)
 }
