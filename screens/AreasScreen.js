@@ -1,14 +1,34 @@
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 import AreaRow from '../components/areas/AreaRow'
 import FooterButton from '../components/areas/FooterButton'
 import ProblemCard from '../components/areas/ProblemCard'
+import Button from '../components/controls/Button'
 import CardGroup from '../components/controls/CardGroup'
 import Page, { PageBody } from '../components/controls/Page'
 import Typography from '../components/controls/Typography'
-import { useAreas } from '../state/useAreas'
+import { showError } from '../state/Notices'
+import { useAreaActions, useAreas } from '../state/useAreas'
 import { useCameraActions } from '../state/useCamera'
 import { useFormat } from '../state/useFormat'
 import { useSheet } from '../state/useSheet'
+
+function UnreadableAreas() {
+  const { t } = useTranslation('areas')
+  const { removeUnreadable } = useAreaActions()
+  const remove = () => removeUnreadable().catch(() => showError(t('edit.deleteFailed')))
+  return (
+    <View className='gap-2'>
+      <ProblemCard cause={t('unreadable.cause')} remedy={t('unreadable.remedy')} />
+      <Button
+        kind='secondary'
+        icon='trash-outline'
+        label={t('unreadable.delete')}
+        onPress={remove}
+      />
+    </View>
+  )
+}
 
 /** Where there are shadows: the areas that the user added, then the bundled ones. */
 export default function AreasScreen({ navigation }) {
@@ -41,9 +61,7 @@ export default function AreasScreen({ navigation }) {
         <Typography tone='soft' className='px-1 leading-5'>
           {t('intro')}
         </Typography>
-        {hasUnreadable && (
-          <ProblemCard cause={t('unreadable.cause')} remedy={t('unreadable.remedy')} />
-        )}
+        {hasUnreadable && <UnreadableAreas />}
         {added.length > 0 && <CardGroup title={t('added')}>{added.map(renderRow)}</CardGroup>}
         <CardGroup title={t('bundled')}>{bundled.map(renderRow)}</CardGroup>
       </PageBody>

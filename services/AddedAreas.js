@@ -27,11 +27,12 @@ export function createAddedAreas(files) {
     return { ...record, area: { ...record.area, name, isBundled: false }, number, readJson }
   }
 
-  /** The folders, newest first. One that is damaged or from a newer release is left as it is. */
+  /** The `folders`, newest first, and the `unreadable` ones: damaged, or from a newer release. */
   async function openAll() {
     const numbers = await numbersNewestFirst()
     const opened = await Promise.all(numbers.map((number) => open(number).catch(() => null)))
-    return { folders: opened.filter(Boolean), hasUnreadable: opened.includes(null) }
+    const unreadable = numbers.filter((_, index) => !opened[index]).map((number) => ({ number }))
+    return { folders: opened.filter(Boolean), unreadable }
   }
 
   /** `beforeEachFile(share)` is awaited, and calls the whole thing off by throwing. */

@@ -1,7 +1,7 @@
 import bundledFiles from '../assets/data/areas'
 import { layOutArea, RECORD_FILE } from '../utils/area/AreaFolder'
-import { stage } from '../utils/area/Steps'
 import { runInSlices } from '../utils/jobs/Slices'
+import { stage } from '../utils/jobs/Steps'
 import { createTurns } from '../utils/jobs/Turns'
 import { createAddedAreas } from './AddedAreas'
 
@@ -30,7 +30,7 @@ export function createAreaLibrary({ files }) {
     opened ??= added.openAll().catch(() => {
       // The bundled areas go on working, and the next call tries again.
       opened = null
-      return { folders: [], hasUnreadable: true }
+      return { folders: [], unreadable: [] }
     })
     return opened
   }
@@ -40,16 +40,15 @@ export function createAreaLibrary({ files }) {
     return [...folders, ...bundledFiles.map(openBundled)].filter(isNewestWithItsId)
   }
 
-  /** Runs `change` on the added folders that have this id, once earlier changes have ended. */
-  function changeAdded(areaId, change) {
-    return inTurn(async () => {
-      const { folders } = await openAdded()
-      try {
-        return await change(folders.filter(({ area }) => area.id === areaId))
-      } finally {
-        opened = null
-      }
+  /** Runs `change` on the added folders as they are now, once earlier changes have ended. */
+  function changeFolders(change) {
+    return inTurn(() => added.openAll().then(change)).finally(() => {
+      opened = null
     })
+  }
+
+  function changeArea(areaId, change) {
+    return changeFolders(({ folders }) => change(folders.filter(({ area }) => area.id === areaId)))
   }
 
   async function removeAll(folders) {
@@ -72,7 +71,7 @@ export function createAreaLibrary({ files }) {
   }
 
   function rename(areaId, name) {
-    return changeAdded(areaId, ([newest]) => added.rename(newest, name))
+    return changeArea(areaId, ([newest]) => added.rename(newest, name))
   }
 
   /**
@@ -89,7 +88,7 @@ export function createAreaLibrary({ files }) {
       if (signal?.aborted) throw new Error('Adding the area was cancelled')
     }
 
-    return changeAdded(record.area.id, async (earlierCopies) => {
+    return changeArea(record.area.id, async (earlierCopies) => {
       const keptName = earlierCopies[0]?.area.name ?? name
       await added.add(newFiles, keptName, beforeEachFile)
       await removeAll(earlierCopies)
@@ -102,9 +101,10 @@ export function createAreaLibrary({ files }) {
     loadNames,
     add,
     rename,
-    remove: (areaId) => changeAdded(areaId, removeAll),
+    remove: (areaId) => changeArea(areaId, removeAll),
     /** Whether an added area could not be opened, and so is missing from the list. */
-    hasUnreadable: async () => (await openAdded()).hasUnreadable,
+    hasUnreadable: async () => (await openAdded()).unreadable.length > 0,
+    removeUnreadable: () => changeFolders(({ unreadable }) => removeAll(unreadable)),
     /** Each area with its tiles, for the CasterSource: `{area, tiles: [{file, bbox}], readJson(file)}`. */
     openFolders,
   }

@@ -1,8 +1,8 @@
 import { mergeCasters } from '../utils/area/Overlap'
-import { mapInSteps } from '../utils/area/Steps'
 import { decodeTile } from '../utils/area/Tiles'
 import { bboxesOverlap, bboxOf } from '../utils/geo/Bbox'
 import { runInSlices } from '../utils/jobs/Slices'
+import { mapInSteps } from '../utils/jobs/Steps'
 import { createTurns } from '../utils/jobs/Turns'
 
 // Kept beyond those of the latest load: enough for a pan back, or a saved place in another town.

@@ -19,7 +19,7 @@ export function useAreas() {
   return data
 }
 
-/** The AreaLibrary's `add`, `rename` and `remove`, each followed by a refresh of what it affects. */
+/** The AreaLibrary's changes, each followed by a refresh of what it affects. */
 export function useAreaActions() {
   const { areas: library } = useServices()
   const queryClient = useQueryClient()
@@ -34,6 +34,7 @@ export function useAreaActions() {
   return {
     add: (content, options) => library.add(content, options).finally(refresh),
     rename: (areaId, name) => library.rename(areaId, name).finally(refresh),
+    removeUnreadable: () => library.removeUnreadable().finally(refresh),
     remove: (areaId) => library.remove(areaId).finally(refresh),
   }
 }

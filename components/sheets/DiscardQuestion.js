@@ -3,8 +3,8 @@ import { View } from 'react-native'
 import Button from '../controls/Button'
 import Typography from '../controls/Typography'
 
-/** Asks before unsaved work is dropped. */
-export default function DiscardQuestion({ question, onKeep, onDiscard }) {
+/** Asks before something is lost for good: unsaved work, unless the labels say otherwise. */
+export default function DiscardQuestion({ question, keepLabel, discardLabel, onKeep, onDiscard }) {
   const { t } = useTranslation()
   return (
     <View className='gap-2'>
@@ -12,8 +12,18 @@ export default function DiscardQuestion({ question, onKeep, onDiscard }) {
         {question}
       </Typography>
       <View className='flex-row gap-2'>
-        <Button kind='secondary' label={t('keepEditing')} className='flex-1' onPress={onKeep} />
-        <Button kind='danger' label={t('discard')} className='flex-1' onPress={onDiscard} />
+        <Button
+          kind='secondary'
+          label={keepLabel ?? t('keepEditing')}
+          className='flex-1'
+          onPress={onKeep}
+        />
+        <Button
+          kind='danger'
+          label={discardLabel ?? t('discard')}
+          className='flex-1'
+          onPress={onDiscard}
+        />
       </View>
     </View>
   )

@@ -16,6 +16,7 @@ export default {
   unreadable: {
     cause: 'An area that you added can’t be opened',
     remedy: 'It is damaged, or from a newer Shadehour. Update the app, or add its file again.',
+    delete: 'Delete what can’t be opened',
   },
   edit: {
     title: 'Edit area',

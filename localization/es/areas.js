@@ -17,6 +17,7 @@ export default {
     cause: 'No se puede abrir una zona que añadiste',
     remedy:
       'Está dañada o es de una versión más reciente. Actualiza la app o vuelve a añadir su archivo.',
+    delete: 'Eliminar lo que no se abre',
   },
   edit: {
     title: 'Editar zona',

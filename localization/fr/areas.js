@@ -17,6 +17,7 @@ export default {
     cause: 'Une zone ajoutée ne peut pas être ouverte',
     remedy:
       'Elle est endommagée, ou vient d’une version plus récente. Mettez l’app à jour, ou ajoutez de nouveau son fichier.',
+    delete: 'Supprimer ce qui ne s’ouvre pas',
   },
   edit: {
     title: 'Modifier la zone',

@@ -1,11 +1,11 @@
 // The one reader of area files, for the app and for `npm run data:area`.
 
 import { runInSlices } from '../jobs/Slices'
+import { stage } from '../jobs/Steps'
 import { buildingCastersOf } from './Buildings'
 import { featuresIn } from './Formats'
 import { inventoryOf } from './Inventory'
 import { AreaFileRefusal } from './Refusal'
-import { stage } from './Steps'
 
 export const BYTES_PER_MB = 1e6
 export const MAX_FILE_MB = 30

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs'
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { boxFeature, geoJsonOf, townAsOsmXml } from '../../tests/support/areaFiles'
 import { checkFile, readAreaFile } from './AreaFile'
 

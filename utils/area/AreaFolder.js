@@ -2,9 +2,9 @@
 
 import * as v from 'valibot'
 import { bboxOf } from '../geo/Bbox'
+import { stage } from '../jobs/Steps'
 import { checksumOf } from './Checksum'
 import { findOpenSpot } from './OpenSpot'
-import { stage } from './Steps'
 import { cutIntoTiles } from './Tiles'
 
 const AREA_FORMAT = 1

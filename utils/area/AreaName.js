@@ -1,4 +1,4 @@
-export const MAX_AREA_NAME_LENGTH = 60
+import { MAX_NAME_LENGTH } from '../places/Names'
 
 // What openstreetmap.org and Overpass call every export, with a browser's "(2)" for a second one.
 const GENERIC_NAME = /^(map|export|interpreter|data|download)?[\s(\d)]*$/i
@@ -16,6 +16,6 @@ export function suggestAreaName(fileName, addresses) {
     .replace(/[_-]+/g, ' ')
     .trim()
   const name = (GENERIC_NAME.test(words) && commonestStreet(addresses)) || words || fileName
-  const [initial, ...rest] = [...name].slice(0, MAX_AREA_NAME_LENGTH)
+  const [initial, ...rest] = [...name].slice(0, MAX_NAME_LENGTH)
   return initial.toUpperCase() + rest.join('')
 }

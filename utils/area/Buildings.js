@@ -4,10 +4,10 @@
 import { bboxOf } from '../geo/Bbox'
 import { innerPointOf } from '../geo/InnerPoint'
 import { polygonContains } from '../geo/Rings'
+import { forEachInSteps, mapInSteps, stage } from '../jobs/Steps'
 import { indexFootprints } from './FootprintIndex'
 import { ringsOf } from './Footprints'
 import { createHeightEstimator } from './HeightEstimates'
-import { forEachInSteps, mapInSteps, stage } from './Steps'
 
 const COVERED_SHARE = 0.85
 const SAMPLES_PER_SIDE = 12

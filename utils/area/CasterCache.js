@@ -3,6 +3,7 @@
 // row back. So the cache is capped, its rows are small, and it makes room before it writes.
 
 import { bboxContains, middleOf } from '../geo/Bbox'
+import { bboxAround } from '../geo/Distance'
 import { runInSlices } from '../jobs/Slices'
 import { createTurns } from '../jobs/Turns'
 import { checksumOf } from './Checksum'
@@ -17,6 +18,8 @@ const MAX_ROW_BYTES = 250_000
 const MAX_ANSWERS = 12
 // More would not fit, so they aren't worth encoding.
 const MAX_CASTERS = 20_000
+// Nearer to an answer's edge, shade from beyond it would be missed and read as sunshine.
+const EDGE_MARGIN_M = 1000
 
 /** A row is named after its content, so answers that share casters share rows. */
 function* rowsOf(casters) {
@@ -41,6 +44,13 @@ function fits(answers) {
   const sizes = Object.values(rowSizesOf(answers))
   const totalBytes = sizes.reduce((total, size) => total + size, 0)
   return totalBytes <= MAX_TOTAL_BYTES && sizes.every((size) => size <= MAX_ROW_BYTES)
+}
+
+function surrounds(bbox, point) {
+  const { west, south, east, north } = bboxAround(point, EDGE_MARGIN_M)
+  return (
+    bboxContains(bbox, { lat: south, lon: west }) && bboxContains(bbox, { lat: north, lon: east })
+  )
 }
 
 /** None of its methods ever rejects: a cache that fails is only a cache that is empty. */
@@ -81,7 +91,7 @@ export function createCasterCache(storage) {
   }
 
   async function recall(bbox) {
-    const answer = (await readAnswers()).find((kept) => bboxContains(kept.bbox, middleOf(bbox)))
+    const answer = (await readAnswers()).find((kept) => surrounds(kept.bbox, middleOf(bbox)))
     if (!answer) return null
     const rows = await storage.multiGet(Object.keys(answer.rowSizes))
     const texts = rows.map(([, text]) => text)
@@ -94,7 +104,7 @@ export function createCasterCache(storage) {
   return {
     /** `sliceOptions` are those of `runInSlices`. */
     remember: (bbox, casters, sliceOptions) => attempt(() => remember(bbox, casters, sliceOptions)),
-    /** The casters of the latest answer that covers the middle of the box, or null. */
+    /** The casters of the latest answer that surrounds the middle of the box, or null. */
     recall: (bbox) => attempt(() => recall(bbox)),
     clear: () => attempt(clear),
   }

@@ -35,6 +35,11 @@ test('another town has no answer', async () => {
   expect(await cache.recall(boxAt(2))).toBeNull()
 })
 
+test('a view at the very edge of an answer gets none', async () => {
+  await cache.remember(boxAt(1), townAt(1))
+  expect(await cache.recall(boxAt(1.024))).toBeNull()
+})
+
 test('it stays under 2 MB after every write', async () => {
   const totals = []
   const { setItem } = storage

@@ -1,10 +1,10 @@
 // Tells the formats apart by content: people rename files, and exports often have no extension.
 
+import { stage } from '../jobs/Steps'
 import { geoJsonFeaturesOf } from './GeoJsonFeatures'
 import { osmFeaturesOf } from './OsmFeatures'
 import { parseOsmXml } from './OsmXml'
 import { AreaFileRefusal } from './Refusal'
-import { stage } from './Steps'
 
 const HEAD_LENGTH = 32
 const ARCHIVE_SIGNATURES = ['PK\x03\x04', '\x1f', 'BZh']

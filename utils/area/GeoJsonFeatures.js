@@ -1,4 +1,4 @@
-import { mapInSteps } from './Steps'
+import { mapInSteps } from '../jobs/Steps'
 import { tagsOf } from './Tags'
 
 // Other ids, such as a table's row numbers, mean nothing outside their own file.

@@ -2,7 +2,7 @@
 
 import Flatbush from 'flatbush'
 import { toRadians } from '../geo/Angles'
-import { forEachInSteps } from './Steps'
+import { forEachInSteps } from '../jobs/Steps'
 
 const NEIGHBOUR_COUNT = 7
 // With fewer, one tower would set the median.

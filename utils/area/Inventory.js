@@ -1,13 +1,13 @@
 // Sorts a file's features into what casts, what is searched for and what is left out.
 
 import { bboxOf, middleOf } from '../geo/Bbox'
+import { forEachInSteps } from '../jobs/Steps'
 import { looksProjected, tidyPolygon } from './Footprints'
 import { isOnGlobe, shapesOf } from './Geometry'
 import { parseLengthM, statedHeightOf } from './Heights'
 import { createIdMaker } from './Ids'
 import { isUnderground, kindOf } from './Kinds'
 import { createNameList } from './Names'
-import { forEachInSteps } from './Steps'
 import { crownAround, treeHeightOf } from './Trees'
 
 // Above this, an outline that says nothing about itself is more likely a park or a boundary.

@@ -2,9 +2,9 @@
 // null where the file holds only a piece of the outline.
 
 import osm2geojson from 'osm2geojson-lite'
+import { forEachInSteps, stage } from '../jobs/Steps'
 import { isOfUse } from './Kinds'
 import { AreaFileRefusal } from './Refusal'
-import { forEachInSteps, stage } from './Steps'
 import { tagsOf } from './Tags'
 
 // Very old relations leave the role of their outer ways blank.

@@ -2,9 +2,9 @@
 
 import { innerPointOf } from '../geo/InnerPoint'
 import { polygonContains } from '../geo/Rings'
+import { forEachInSteps } from '../jobs/Steps'
 import { indexFootprints } from './FootprintIndex'
 import { ringsOf } from './Footprints'
-import { forEachInSteps } from './Steps'
 
 function standsIn(rings, otherRings) {
   const { x, y } = innerPointOf(rings)

@@ -3,8 +3,8 @@
 // Added areas are kept in this form: a change needs a new AREA_FORMAT.
 
 import { bboxOf } from '../geo/Bbox'
+import { forEachInSteps, mapInSteps, stage } from '../jobs/Steps'
 import { UNITS_PER_DEGREE } from './Footprints'
-import { forEachInSteps, mapInSteps, stage } from './Steps'
 
 const MAX_CASTERS_PER_TILE = 400
 const CM_PER_METRE = 100
@@ -68,7 +68,7 @@ function* halve(casters) {
   })
   const axis = highest[0] - lowest[0] > highest[1] - lowest[1] ? 0 : 1
   const middle = (lowest[axis] + highest[axis]) / 2
-  const isOnePile = lowest[axis] === highest[axis]
+  const isOnePile = middle === highest[axis]
   const halves = [[], []]
   casters.forEach((caster, index) => {
     const isInFirst = isOnePile ? index % 2 === 0 : firstCornerOf(caster)[axis] <= middle

@@ -1,4 +1,4 @@
-// Building blocks for generators that yield their progress, from 0 to 1. See utils/jobs/Slices.js.
+// Building blocks for generators that yield their progress, from 0 to 1. Slices.js runs them.
 
 const ITEMS_PER_STEP = 16
 
