@@ -35,6 +35,11 @@ function measureNewViews() {
   }
 }
 
+/** `performance.now()` stays real, so that long jobs still run in slices. */
+export function startFakeTimers() {
+  jest.useFakeTimers({ doNotFake: ['performance', 'nextTick'] })
+}
+
 /** Lets the app run for a while on Jest's fake timers. */
 export async function settle(durationMs = 1000) {
   for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += FRAME_MS) {
@@ -93,7 +98,7 @@ async function launch(services) {
 
 /** Starts the real App with `createServices(options)`, lets it settle, and returns the services. */
 export function renderApp(options) {
-  jest.useFakeTimers({ doNotFake: ['performance', 'nextTick'] })
+  startFakeTimers()
   return launch(createServices(options))
 }
 
