@@ -1,10 +1,12 @@
 import { createCuller } from '../shadow/Culling'
 import { shadowOf } from '../shadow/ShadowRule'
-import { countShadedCells } from './ShadowFill'
+import { createShadowFill } from './ShadowFill'
 import { countSuns, hoursADay } from './SunSteps'
 
 // A year shows early pictures after these many of its days.
 const PICTURE_AFTER_DAYS = [2, 6, 12]
+// A few milliseconds of work. A street view has fewer prisms than this, and a wide one many more.
+const PRISMS_PER_YIELD = 2000
 
 function hoursByCell(grid, shadedSteps, steps) {
   const sunCount = countSuns(steps.days)
@@ -27,9 +29,13 @@ export function* gridHoursInSteps(scene, grid, steps) {
   let hours = null
   for (const suns of steps.days) {
     for (const sun of suns) {
-      yield { share: sunsDone / sunCount, hours }
       const shadow = shadowOf(sun)
-      countShadedCells(grid, prismsThatShade(shadow), shadow, shadedSteps)
+      const prisms = prismsThatShade(shadow)
+      const fillShadowsOf = createShadowFill(grid, shadow, shadedSteps)
+      for (let at = 0; at < prisms.length; at += PRISMS_PER_YIELD) {
+        yield { share: sunsDone / sunCount, hours }
+        fillShadowsOf(prisms.slice(at, at + PRISMS_PER_YIELD))
+      }
       sunsDone += 1
     }
     daysDone.push(suns)

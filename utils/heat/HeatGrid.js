@@ -2,9 +2,9 @@
 // south-west corner: cell = row × columns + column.
 
 import { polygonContains } from '../geo/Rings'
-import { createCoverageTest } from '../shadow/Coverage'
 import { prismsIn } from '../shadow/Scene'
 import { isTree } from '../shadow/Surface'
+import { coveredCellsInSteps } from './CoveredCells'
 
 const MAX_CELLS_A_SIDE = 64
 
@@ -57,26 +57,22 @@ export function* buildGridInSteps(scene, bounds) {
   const cellCount = layout.columns * layout.rows
   const roofs = new Array(cellCount).fill(null)
   const levelsM = new Float64Array(cellCount)
-  const treetopsM = new Float64Array(cellCount)
-  for (const prism of prismsIn(scene.groups, layout)) {
-    for (const cell of cellsInside(prism, layout)) {
-      if (isTree(prism)) {
-        treetopsM[cell] = Math.max(treetopsM[cell], prism.heightM)
-      } else if (prism.heightM > levelsM[cell]) {
-        levelsM[cell] = prism.heightM
-        roofs[cell] = prism
-      }
-    }
-    yield
-  }
-
-  const isCoveredAt = createCoverageTest(scene.groups, layout)
-  const isCovered = new Uint8Array(cellCount)
   const isUnderTree = new Uint8Array(cellCount)
-  for (let cell = 0; cell < cellCount; cell++) {
-    isCovered[cell] = isCoveredAt(cellCenterOf(layout, cell))
-    isUnderTree[cell] = treetopsM[cell] > levelsM[cell]
-    if (cell % layout.columns === 0) yield
+  const prisms = prismsIn(scene.groups, layout)
+  for (const building of prisms.filter((prism) => !isTree(prism))) {
+    yield
+    for (const cell of cellsInside(building, layout)) {
+      if (building.heightM <= levelsM[cell]) continue
+      levelsM[cell] = building.heightM
+      roofs[cell] = building
+    }
   }
+  for (const tree of prisms.filter(isTree)) {
+    yield
+    for (const cell of cellsInside(tree, layout)) {
+      if (tree.heightM > levelsM[cell]) isUnderTree[cell] = 1
+    }
+  }
+  const isCovered = yield* coveredCellsInSteps(scene, layout)
   return { ...layout, roofs, levelsM, isUnderTree, isCovered }
 }

@@ -28,3 +28,10 @@ export function gapBetweenM(a, b) {
   const gapY = Math.max(0, a.minY - b.maxY, b.minY - a.maxY)
   return Math.sqrt(gapX * gapX + gapY * gapY)
 }
+
+/** Whether any part of a box lies within `radiusM` of a local point. */
+export function isBoxWithin(box, { x, y }, radiusM) {
+  const gapX = (x < box.minX ? box.minX - x : 0) + (x > box.maxX ? x - box.maxX : 0)
+  const gapY = (y < box.minY ? box.minY - y : 0) + (y > box.maxY ? y - box.maxY : 0)
+  return radiusM >= 0 && gapX * gapX + gapY * gapY <= radiusM * radiusM
+}

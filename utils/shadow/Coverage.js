@@ -2,39 +2,38 @@
 // know of stands near it.
 
 import { polygonContains } from '../geo/Rings'
-import { boundsAround, gapBetweenM } from './Bounds'
+import { isBoxWithin } from './Bounds'
 
-const COVERAGE_RADIUS_M = 200
+export const COVERAGE_RADIUS_M = 200
 
-/** The distance from a local point to the prism's walls, or 0 from inside it. */
-function distanceToPrismM({ rings }, { x, y }) {
-  if (polygonContains(rings, x, y)) return 0
-  let nearestM = Infinity
-  for (const ring of rings) {
-    for (let to = 0, from = ring.length - 2; to < ring.length; from = to, to += 2) {
-      const wallX = ring[to] - ring[from]
-      const wallY = ring[to + 1] - ring[from + 1]
-      const offsetX = x - ring[from]
-      const offsetY = y - ring[from + 1]
-      const shareAlongWall = (offsetX * wallX + offsetY * wallY) / (wallX * wallX + wallY * wallY)
-      const share = Math.min(1, Math.max(0, shareAlongWall))
-      const distanceM = Math.hypot(offsetX - share * wallX, offsetY - share * wallY)
-      if (distanceM < nearestM) nearestM = distanceM
-    }
+function hasWallWithin(ring, { x, y }, radiusM) {
+  for (let to = 0, from = ring.length - 2; to < ring.length; from = to, to += 2) {
+    const wallX = ring[to] - ring[from]
+    const wallY = ring[to + 1] - ring[from + 1]
+    const offsetX = x - ring[from]
+    const offsetY = y - ring[from + 1]
+    const shareAlongWall = (offsetX * wallX + offsetY * wallY) / (wallX * wallX + wallY * wallY)
+    const share = Math.min(1, Math.max(0, shareAlongWall))
+    if (Math.hypot(offsetX - share * wallX, offsetY - share * wallY) <= radiusM) return true
   }
-  return nearestM
+  return false
 }
 
-/** @returns `({x, y}) => boolean` for points in `bounds`: whether a prism stands within 200 m */
-export function createCoverageTest(groups, bounds) {
-  const nearbyGroups = groups.filter((group) => gapBetweenM(group, bounds) <= COVERAGE_RADIUS_M)
-  return (local) => {
-    const spot = boundsAround(local, 0)
-    const isBoxNear = (box) => gapBetweenM(box, spot) <= COVERAGE_RADIUS_M
-    const isNear = (prism) =>
-      isBoxNear(prism) && distanceToPrismM(prism, local) <= COVERAGE_RADIUS_M
-    return nearbyGroups.some((group) => isBoxNear(group) && group.prisms.some(isNear))
+function isPrismWithin(prism, local, radiusM) {
+  if (!isBoxWithin(prism, local, radiusM)) return false
+  if (prism.rings.some((ring) => hasWallWithin(ring, local, radiusM))) return true
+  return polygonContains(prism.rings, local.x, local.y)
+}
+
+/** Whether any prism of these groups stands within `radiusM` of a local point. */
+export function hasPrismWithin(groups, local, radiusM) {
+  for (const group of groups) {
+    if (!isBoxWithin(group, local, radiusM)) continue
+    for (const prism of group.prisms) {
+      if (isPrismWithin(prism, local, radiusM)) return true
+    }
   }
+  return false
 }
 
 /**
@@ -43,7 +42,6 @@ export function createCoverageTest(groups, bounds) {
  */
 export function coverageAt(scene, point) {
   const local = scene.frame.toLocal(point)
-  const isCoveredBy = (groups) => createCoverageTest(groups, boundsAround(local, 0))(local)
-  if (isCoveredBy(scene.mappedGroups)) return 'data'
-  return isCoveredBy(scene.groups) ? 'drawings' : 'none'
+  if (hasPrismWithin(scene.mappedGroups, local, COVERAGE_RADIUS_M)) return 'data'
+  return hasPrismWithin(scene.drawnGroups, local, COVERAGE_RADIUS_M) ? 'drawings' : 'none'
 }

@@ -42,13 +42,13 @@ export function* buildSceneInSteps(casters, origin) {
     groups.push(groupOf(neighbours))
     yield
   }
-  return { origin: frame.origin, frame, prisms, groups, mappedGroups: groups }
+  return { origin: frame.origin, frame, prisms, groups, mappedGroups: groups, drawnGroups: [] }
 }
 
 /**
  * The casters in local metres about `origin`.
- * @returns `{origin, frame, prisms, groups, mappedGroups}`. `applyStructures` changes `prisms` and
- *   `groups`, while `mappedGroups` stays as the data has it.
+ * @returns `{origin, frame, prisms, groups}`, which is what casts, and `mappedGroups` and
+ *   `drawnGroups`: the data as it came, and the drawings that `applyStructures` adds
  */
 export function buildScene(casters, origin) {
   return runToEnd(buildSceneInSteps(casters, origin))

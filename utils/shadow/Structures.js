@@ -62,7 +62,8 @@ export function applyStructures(scene, structures) {
     else editedGroups = editGroups(editedGroups, structure, scene.frame)
   }
   const groups = editedGroups.concat(drawnGroups)
-  return { ...scene, groups, prisms: [].concat(...groups.map((group) => group.prisms)) }
+  const prisms = [].concat(...groups.map((group) => group.prisms))
+  return { ...scene, prisms, groups, drawnGroups }
 }
 
 /** The mapped prisms that an eraser with these `{lat, lon}` corners removes. */
