@@ -1,0 +1,232 @@
+import { act, fireEvent, screen } from '@testing-library/react-native'
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
+import { BERLIN } from '../dev/location.fake'
+import { boxCaster, boxCorners } from './support/casters'
+import { drawOutline } from './support/drawing'
+import { drag, MAP_CENTER, panMap, pinchMap, tapMap } from './support/gestures'
+import {
+  chooseLayers,
+  queryHeatMap,
+  renderTown,
+  ROOF,
+  runPreview,
+  tapGround,
+  TREE,
+} from './support/heat'
+import { screenPositionOf } from './support/pinhole'
+import { pixelsOf } from './support/pixels'
+import { press, settle } from './support/renderApp'
+
+const PRO = { owns: 'lifetime' }
+// The block then shades the 160 m to its north all day.
+const MIDWINTER = { now: '2027-12-21T12:00:00+01:00' }
+// Almanacs give Berlin 7 h 39 min on that day, and a figure may be one 10-minute step off.
+const MIDWINTER_DAYLIGHT = /^7\.[578] h of sun$/
+const JUST_INSIDE_WALL = { northM: -32 }
+const JUST_OUTSIDE_WALL = { northM: -28 }
+const UNCOVERED = { eastM: -120, northM: 225 }
+
+const COLORS = { noSun: [46, 16, 101], mostSun: [253, 231, 37], plain: [232, 234, 237] }
+
+/** `(position) => 'noSun' | 'mostSun' | 'plain' | undefined`, for what the heat map shows now. */
+function readHeat() {
+  const pixelAt = pixelsOf(queryHeatMap())
+  return ({ x, y }) =>
+    Object.keys(COLORS).find((name) =>
+      COLORS[name].every((channel, at) => Math.abs(channel - pixelAt(x, y)[at]) <= 4)
+    )
+}
+
+describe('the picture', () => {
+  test.each([
+    ['2D', 0],
+    ['3D', 50],
+    ['Satellite', 0],
+  ])('in %s, a sunny roof ends at its wall and the shaded street begins', async (mode, tiltDeg) => {
+    await renderTown({ ...PRO, ...MIDWINTER })
+    await chooseLayers(mode, 'Hours of sun')
+    const heatAt = readHeat()
+    expect(heatAt(screenPositionOf(JUST_INSIDE_WALL, { ...BERLIN, tiltDeg }))).toBe('mostSun')
+    expect(heatAt(screenPositionOf(JUST_OUTSIDE_WALL, { ...BERLIN, tiltDeg }))).toBe('noSun')
+  })
+
+  test('a tree smaller than a cell still shows its shade', async () => {
+    await renderTown(PRO)
+    await chooseLayers('Hours of sun')
+    expect(readHeat()(screenPositionOf(TREE, BERLIN))).toBe('noSun')
+  })
+
+  test('a low roof takes no sun from the tall one that it touches', async () => {
+    const tower = boxCaster({ center: BERLIN, northM: -20, widthM: 200, depthM: 40, heightM: 40 })
+    const annex = boxCaster({ center: BERLIN, northM: 10, widthM: 30, depthM: 20, heightM: 5 })
+    await renderTown({ ...PRO, ...MIDWINTER, casters: [tower, annex] })
+    await chooseLayers('Hours of sun')
+    expect(readHeat()(screenPositionOf({ northM: 2 }, BERLIN))).toBe('noSun')
+  })
+
+  test("a roof too small to hold a cell does not take the ground's colour", async () => {
+    const kiosk = boxCaster({ center: BERLIN, widthM: 4, depthM: 4 })
+    await renderTown({ ...PRO, casters: [kiosk] })
+    await chooseLayers('Hours of sun')
+    expect(readHeat()(MAP_CENTER)).toBe('plain')
+  })
+
+  test('it moves with the ground', async () => {
+    await renderTown()
+    await runPreview()
+    await panMap({ x: -50, y: 40 })
+    const { x, y } = screenPositionOf(TREE, BERLIN)
+    expect(readHeat()({ x: x - 50, y: y + 40 })).toBe('noSun')
+  })
+
+  test('uncovered ground has grey stripes with the map between them', async () => {
+    await renderTown(PRO)
+    await chooseLayers('Hours of sun')
+    const pixelAt = pixelsOf(queryHeatMap())
+    const { x, y } = screenPositionOf(UNCOVERED, BERLIN)
+    const row = Array.from({ length: 30 }, (_, offset) => pixelAt(x + offset, y))
+    const stripes = row.filter(([, , , alpha]) => alpha > 0)
+    expect(stripes.length).toBeGreaterThan(0)
+    expect(stripes.length).toBeLessThan(row.length / 2)
+  })
+})
+
+describe('a tap', () => {
+  test("on the tallest roof gives the whole day's daylight", async () => {
+    await renderTown({ ...PRO, ...MIDWINTER })
+    await chooseLayers('Hours of sun')
+    await tapGround(ROOF)
+    expect(screen.getByText(MIDWINTER_DAYLIGHT)).toBeOnTheScreen()
+  })
+
+  test("on the annual map gives the daily mean and the year's total", async () => {
+    await renderTown(PRO)
+    await chooseLayers('Annual')
+    await tapGround(ROOF)
+    // The sun is up for half of the year's 8,760 hours, and refraction adds a little.
+    expect(screen.getByText(/^12\.[1-3] h a day$/)).toBeOnTheScreen()
+    expect(screen.getByText(/^4,4\d\d h a year/)).toBeOnTheScreen()
+  })
+
+  test('on uncovered ground gives no figure', async () => {
+    await renderTown(PRO)
+    await chooseLayers('Hours of sun')
+    await tapGround(UNCOVERED)
+    expect(screen.getByText('No building data at this spot')).toBeOnTheScreen()
+  })
+
+  test("on the legend's hint reads the map's centre", async () => {
+    await renderTown({ ...PRO, ...MIDWINTER })
+    await chooseLayers('Hours of sun')
+    await press('Tap the map for an exact figure')
+    expect(screen.getByText('0.0 h of sun')).toBeOnTheScreen()
+  })
+
+  test('on the figure opens the spot report', async () => {
+    await renderTown(PRO)
+    await chooseLayers('Hours of sun')
+    await tapGround(ROOF)
+    await press(/h of sun/)
+    expect(screen.getByRole('heading', { name: 'Spot report' })).toBeOnTheScreen()
+  })
+})
+
+describe('the ranges', () => {
+  test('"now to sunset" starts at the viewed time', async () => {
+    await renderTown({ ...PRO, ...MIDWINTER })
+    await chooseLayers('Hours of sun', 'Now to sunset')
+    await tapGround(ROOF)
+    await drag('timeline', { x: -60 })
+    // The sun sets at 15:54, before the middle of the step from 15:50.
+    expect(screen.getByText('Tue 21 Dec · 13:00–sunset')).toBeOnTheScreen()
+    expect(screen.getByText('2.8 h of sun')).toBeOnTheScreen()
+  })
+
+  test('after sunset, "now to sunset" explains and does not run', async () => {
+    await renderTown({ now: '2027-06-21T22:30:00+02:00' })
+    await chooseLayers('Hours of sun', 'Now to sunset')
+    expect(screen.getByText(/^The sun has set\./)).toBeOnTheScreen()
+    expect(screen.queryByRole('button', { name: 'Use my free preview' })).toBeNull()
+  })
+
+  test('dragging the earlier of two times counts from there', async () => {
+    await renderTown(PRO)
+    await chooseLayers('Hours of sun', 'Between two times')
+    await press('Layers')
+    // The track has 15.25 points to an hour, and 13:00 is at 210.
+    await drag('timeRange', { x: -61 }, { from: { x: 210, y: 20 } })
+    await press('See the map')
+    await tapGround(ROOF)
+    expect(screen.getByText('Mon 21 Jun · 09:00–17:00')).toBeOnTheScreen()
+    expect(screen.getByText('8.0 h of sun')).toBeOnTheScreen()
+  })
+
+  test('a screen reader moves a time by half an hour', async () => {
+    await renderTown()
+    await chooseLayers('Hours of sun', 'Between two times')
+    await press('Layers')
+    const laterTime = screen.getByRole('adjustable', { name: 'To' })
+    fireEvent(laterTime, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } })
+    expect(laterTime).toHaveAccessibilityValue({ text: '17:30' })
+  })
+})
+
+describe('keeping current', () => {
+  test('for Pro, new ground is computed when the map settles', async () => {
+    await renderTown(PRO)
+    await chooseLayers('Hours of sun')
+    await panMap({ x: 250 })
+    await tapMap()
+    expect(screen.getByText('On the ground')).toBeOnTheScreen()
+  })
+
+  test('for Pro, another day is computed and the tapped figure follows', async () => {
+    const { clock } = await renderTown(PRO)
+    await chooseLayers('Hours of sun')
+    await tapGround(ROOF)
+    act(() => clock.set(Date.parse(MIDWINTER.now)))
+    await settle()
+    expect(screen.getByText('Tue 21 Dec · sunrise–sunset')).toBeOnTheScreen()
+    expect(screen.getByText(MIDWINTER_DAYLIGHT)).toBeOnTheScreen()
+  })
+
+  test('a preview keeps its own date on another day, and says that it is out of date', async () => {
+    const { clock } = await renderTown()
+    await runPreview()
+    act(() => clock.set(Date.parse(MIDWINTER.now)))
+    await settle()
+    expect(screen.getByText('Mon 21 Jun · sunrise–sunset')).toBeOnTheScreen()
+    expect(screen.getByText('Out of date')).toBeOnTheScreen()
+  })
+
+  test('for Pro, erasing a building gives the street its sun back', async () => {
+    await renderTown({ ...PRO, ...MIDWINTER })
+    await chooseLayers('Hours of sun')
+    await tapMap()
+    await drawOutline(boxCorners({ ...ROOF, widthM: 60, depthM: 60 }), '0')
+    await press('Save')
+    expect(screen.getByText(MIDWINTER_DAYLIGHT)).toBeOnTheScreen()
+  })
+
+  test('zoomed far out, it asks to zoom in', async () => {
+    await renderTown(PRO)
+    await pinchMap(1 / 16)
+    await chooseLayers('Hours of sun')
+    expect(screen.getByText('Zoom in to see a heat map.')).toBeOnTheScreen()
+    expect(queryHeatMap()).toBeNull()
+  })
+
+  test('a run waits for as long as a finger moves the map', async () => {
+    await renderTown()
+    await chooseLayers('Hours of sun')
+    const finger = { ...MAP_CENTER, velocityX: 0, velocityY: 0 }
+    const { handlers } = getByGestureTestId('map-drag')
+    act(() => handlers.onStart(finger))
+    await press('Use my free preview')
+    expect(queryHeatMap()).toBeNull()
+
+    act(() => handlers.onEnd(finger, true))
+    await settle()
+    expect(queryHeatMap()).not.toBeNull()
+  })
+})
