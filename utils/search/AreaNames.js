@@ -9,7 +9,14 @@ const MAX_MATCHING_NAMES = 100
 const MAX_HOUSES_A_STREET = 5
 
 const startsWithDigit = (word) => /^\d/.test(word)
-const plainNumber = (number) => number.toLowerCase().replace(/[\s/-]/g, '')
+
+/** "6 B" and "6b" are one number, while "1-3" and "13" are two. */
+function plainNumber(number) {
+  return number
+    .toLowerCase()
+    .replace(/[\s/-]+/g, ' ')
+    .replace(/ (?=\D)/g, '')
+}
 
 /**
  * A generator that returns one `{kind, name, folded, lat, lon, houses}` for each street and spot.
@@ -61,7 +68,7 @@ function matchPointsOf(folded, nameWords) {
 
 /** The houses whose number starts as typed, the shortest number first. */
 function housesNumbered(houses, numberWords) {
-  const typed = numberWords.join('')
+  const typed = plainNumber(numberWords.join(' '))
   return houses
     .filter(({ number }) => plainNumber(number).startsWith(typed))
     .sort(

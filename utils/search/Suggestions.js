@@ -25,7 +25,8 @@ function suggestTown({ town }, areas, language) {
       ` ${fold(area.name)} `.includes(` ${fold(town.name)} `)
   )?.area
   const { lat, lon } = namesake?.center ?? town
-  const detail = listOf(town.region.name, town.country.names[language])
+  const regionName = town.region.name === town.name ? null : town.region.name
+  const detail = listOf(regionName, town.country.names[language])
   return { kind: 'town', name: town.name, detail, lat, lon, areaId: namesake?.id }
 }
 
@@ -57,14 +58,12 @@ function matchInArea({ area, town, entries }, words) {
 
 function matchEverywhere({ gazetteer, areas }, words) {
   if (words.length === 0) return []
-  const townMatches = gazetteer
-    .matchTowns(words)
-    .map(({ town, matchPoints }) => ({
-      town,
-      matchPoints,
-      population: town.population,
-      point: town,
-    }))
+  const townMatches = gazetteer.matchTowns(words).map(({ town, matchPoints }) => ({
+    town,
+    matchPoints,
+    population: town.population,
+    point: town,
+  }))
   return [...townMatches, ...areas.flatMap((area) => matchInArea(area, words))]
 }
 

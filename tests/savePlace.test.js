@@ -1,0 +1,144 @@
+import { act, fireEvent, screen } from '@testing-library/react-native'
+import { createFakeGeocoder } from '../dev/geocoder.fake'
+import { longPressMap } from './support/gestures'
+import { LYON, makePlaces, savePlace } from './support/places'
+import { press, relaunch, renderApp, settle, typeInto } from './support/renderApp'
+import { readStored } from './support/stored'
+
+const OFFLINE = 'Offline – try again later'
+
+const startInLyon = (options) => renderApp({ at: LYON, ...options })
+const storedPlaces = async ({ storage }) => (await readStored(storage, 'places')) ?? []
+const storedNames = async (services) => (await storedPlaces(services)).map(({ name }) => name)
+
+describe('the Save Place sheet', () => {
+  test('shows the coordinates and the address of the pressed point', async () => {
+    await startInLyon()
+    await longPressMap()
+    expect(screen.getByText('45.76000, 4.84000')).toBeOnTheScreen()
+    expect(screen.getByText('Near Lyon, France')).toBeOnTheScreen()
+  })
+
+  test('stores the place under its trimmed name', async () => {
+    const services = await startInLyon()
+    await savePlace('  バルコニー ')
+    expect(await storedPlaces(services)).toEqual([
+      {
+        id: expect.stringMatching(/^[\da-f-]{36}$/),
+        name: 'バルコニー',
+        lat: expect.closeTo(45.76, 6),
+        lon: expect.closeTo(4.84, 6),
+        address: 'Near Lyon, France',
+        timeZone: 'Europe/Paris',
+        createdAt: expect.stringMatching(/^2027-06-21T10:00/),
+      },
+    ])
+  })
+
+  test.each([
+    ['a blank name', '   ', 'Enter a name'],
+    ['a name of 61 characters', 'a'.repeat(61), 'Use at most 60 characters'],
+  ])('refuses %s', async (_, name, message) => {
+    const services = await startInLyon()
+    await savePlace(name)
+    expect(screen.getByText(message)).toBeOnTheScreen()
+    expect(await storedPlaces(services)).toEqual([])
+  })
+
+  test('stores one place for a double tap on Save', async () => {
+    const services = await startInLyon()
+    await longPressMap()
+    await typeInto('Name', 'Balcony')
+    fireEvent(screen.getByLabelText('Name'), 'submitEditing')
+    fireEvent(screen.getByLabelText('Name'), 'submitEditing')
+    await settle()
+    expect(await storedNames(services)).toEqual(['Balcony'])
+  })
+
+  test('keeps the typed name when the write fails', async () => {
+    const { storage } = await startInLyon()
+    storage.setBehaviour('failWrites')
+    await savePlace('Balcony')
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Balcony')
+  })
+})
+
+describe('a missing address', () => {
+  test('acceptance check 10: a place saved offline gets it after reconnecting', async () => {
+    const services = await startInLyon({ isOnline: false })
+    await savePlace('Balcony')
+    expect(await storedPlaces(services)).toMatchObject([{ name: 'Balcony', address: null }])
+
+    act(() => services.network.setOnline(true))
+    await press('Places')
+    expect(screen.getByText('Near Lyon, France')).toBeOnTheScreen()
+    expect(await storedPlaces(services)).toMatchObject([{ address: 'Near Lyon, France' }])
+  })
+
+  test('is awaited for 5 s, and then reads as offline', async () => {
+    const { geocoder } = await startInLyon({ geocoder: createFakeGeocoder() })
+    geocoder.setBehaviour('timeOut')
+    await longPressMap()
+    expect(screen.getByText('Finding the address…')).toBeOnTheScreen()
+
+    await settle(5000)
+    expect(screen.getByText(OFFLINE)).toBeOnTheScreen()
+  })
+
+  test('is asked for again at the next launch, with the zone', async () => {
+    const geocoder = createFakeGeocoder()
+    geocoder.setBehaviour('refuse')
+    const services = await renderApp({ at: { lat: 48.86, lon: 2.35 }, geocoder })
+    await savePlace('Balcony')
+    expect(await storedPlaces(services)).toMatchObject([{ address: null, timeZone: null }])
+
+    geocoder.setBehaviour('answer')
+    await relaunch(services)
+    expect(await storedPlaces(services)).toMatchObject([
+      { address: 'Near Paris, France', timeZone: 'Europe/Paris' },
+    ])
+  })
+
+  test('is filled in for each of many places', async () => {
+    const services = await startInLyon({ stored: { places: makePlaces(25, { address: null }) } })
+    const addresses = (await storedPlaces(services)).map(({ address }) => address)
+    expect(addresses).toEqual(Array(25).fill(expect.stringMatching(/^Near .*, France$/)))
+  })
+})
+
+describe('the free limit', () => {
+  const withThree = { stored: { places: makePlaces(3) } }
+
+  test('acceptance check 4: a fourth place opens the Upgrade sheet and is not stored', async () => {
+    const services = await startInLyon(withThree)
+    await savePlace('Fourth')
+    expect(screen.getByRole('heading', { name: 'Shadehour Pro' })).toBeOnTheScreen()
+    expect(await storedNames(services)).toEqual(['Place 1', 'Place 2', 'Place 3'])
+  })
+
+  test('buying from the fourth place’s Save stores that place', async () => {
+    const services = await startInLyon(withThree)
+    await savePlace('Fourth')
+    await press(/^Subscribe/)
+    await press('Continue')
+    expect(await storedNames(services)).toEqual(['Place 1', 'Place 2', 'Place 3', 'Fourth'])
+  })
+
+  test('declining to buy keeps the typed name', async () => {
+    await startInLyon(withThree)
+    await savePlace('Fourth')
+    await press('Close')
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Fourth')
+  })
+
+  test('a deleted place can’t be brought back once another has taken its room', async () => {
+    const services = await startInLyon(withThree)
+    await press('Places')
+    await press('Edit Place 3')
+    await press('Delete')
+    await press('Back')
+    await savePlace('New third')
+    expect(await storedNames(services)).toEqual(['Place 1', 'Place 2', 'New third'])
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull()
+  })
+})

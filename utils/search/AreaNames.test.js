@@ -1,0 +1,35 @@
+import { runToEnd } from '../jobs/Slices'
+import { indexAreaNames, matchAreaNames } from './AreaNames'
+import { wordsOf } from './Folding'
+
+/** The house numbers that the text finds on a street in Berlin. */
+function numbersFound(text, street, numbers) {
+  const addresses = numbers.map((number) => ({ street, number, lat: 0, lon: 0 }))
+  const entries = runToEnd(indexAreaNames({ addresses, spots: [] }))
+  const matches = matchAreaNames(entries, wordsOf(text), (word) => 'berlin'.startsWith(word))
+  return matches.map(({ house }) => house?.number)
+}
+
+test('the typed number comes before those that only start like it', () => {
+  expect(numbersFound('Ufer 6', 'Ufer', ['60', '16', '6a', '6'])).toEqual(['6', '6a', '60'])
+})
+
+test('a letter after the number belongs to it', () => {
+  expect(numbersFound('Ufer 6 b', 'Ufer', ['6', '6A', '6B'])).toEqual(['6B'])
+})
+
+test('a number is not taken for the start of a numbered street', () => {
+  expect(numbersFound('21 212th St', '212th Street', ['21', '35'])).toEqual(['21'])
+})
+
+test('a number may repeat one in the street’s name', () => {
+  expect(numbersFound('Straße des 17. Juni 17', 'Straße des 17. Juni', ['17', '2'])).toEqual(['17'])
+})
+
+test('a number in two parts is found as it is written', () => {
+  expect(numbersFound('89-12 Main', 'Main Street', ['89-12', '89-14'])).toEqual(['89-12'])
+})
+
+test('13 is not the house numbered 1-3', () => {
+  expect(numbersFound('Ufer 13', 'Ufer', ['1-3', '13'])).toEqual(['13'])
+})
