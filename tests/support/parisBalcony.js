@@ -15,3 +15,6 @@ export function houseOverTheSpot(fields) {
   const box = { northM: 4, widthM: 30, depthM: 12, heightM: 20 }
   return boxCaster({ center: BALCONY, id: 'house', ...box, ...fields })
 }
+
+/** Hides from the ground what the 15 m block does from 10 m up: all but 10:39–14:58. */
+export const LOW_BLOCK = blockToTheSouth({ heightM: 5 })
