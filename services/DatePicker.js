@@ -8,6 +8,11 @@ import { colors } from '../components/theme'
 
 const NOON_HOUR = 12
 const CENTERED = { alignSelf: 'center' }
+// The years for which suncalc's series and the zone rules can be trusted.
+const DATE_RANGE = {
+  minimumDate: new Date(1900, 0, 1),
+  maximumDate: new Date(2100, 11, 31, 23, 59),
+}
 
 // The calendar works in the device's zone, which need not be the viewed one, so only the year,
 // month and day pass between them. Noon exists on every date; midnight doesn't.
@@ -23,6 +28,7 @@ function InlineCalendar({ date, onChange }) {
   return (
     <DateTimePicker
       accessibilityLabel={t('date.calendar')}
+      {...DATE_RANGE}
       mode='date'
       display='inline'
       themeVariant='dark'
@@ -40,6 +46,7 @@ function CalendarDialogButton({ date, onChange, onDone }) {
 
   function openDialog() {
     DateTimePickerAndroid.open({
+      ...DATE_RANGE,
       mode: 'date',
       value: toDeviceDate(date),
       onValueChange(event, picked) {

@@ -24,7 +24,7 @@ function tickKindAt(instant, { dayStart, fullHours }) {
 
 /** The two ends of each tick that falls within a span. */
 function tickEndsIn({ start, end }, day) {
-  const firstTick = Math.ceil(start / TICK_STEP_MS) * TICK_STEP_MS
+  const firstTick = day.dayStart + Math.ceil((start - day.dayStart) / TICK_STEP_MS) * TICK_STEP_MS
   const ends = []
   for (let instant = firstTick; instant < end; instant += TICK_STEP_MS) {
     const x = timelinePtBetween(day.dayStart, instant)

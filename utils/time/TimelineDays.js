@@ -1,6 +1,6 @@
 // The timeline's scale and the days laid out on it.
 import { localDayOf, localPartsOf } from './LocalDay'
-import { HOUR_MS, MINUTE_MS, MINUTES_PER_HOUR } from './Minutes'
+import { MINUTE_MS, MINUTES_PER_HOUR } from './Minutes'
 
 /** One layout point is one minute. */
 export const TIMELINE_MS_PER_PT = MINUTE_MS
@@ -20,10 +20,13 @@ export function daysAround(instant, timeZone) {
 /** Each time that the clock shows a full hour: `{instant, hour}`. An hour can repeat or be missing. */
 export function fullHoursOf({ dayStart, dayEnd }, timeZone) {
   const fullHours = []
-  // Lord Howe Island changes its clocks by half an hour.
-  for (let instant = dayStart; instant < dayEnd; instant += HOUR_MS / 2) {
-    const hour = localPartsOf(instant, timeZone).minuteOfDay / MINUTES_PER_HOUR
-    if (Number.isInteger(hour)) fullHours.push({ instant, hour })
+  let instant = dayStart
+  while (instant < dayEnd) {
+    const { minuteOfDay } = localPartsOf(instant, timeZone)
+    // Not always 0: Lord Howe Island changes its clocks by half an hour.
+    const minute = minuteOfDay % MINUTES_PER_HOUR
+    if (minute === 0) fullHours.push({ instant, hour: minuteOfDay / MINUTES_PER_HOUR })
+    instant += (MINUTES_PER_HOUR - minute) * MINUTE_MS
   }
   return fullHours
 }
