@@ -8,6 +8,7 @@ import { createTapSorter } from './Taps'
 
 const PINCH_SLOP_ZOOM_LEVELS = 0.08
 const TWIST_SLOP_DEG = 12
+const TILT_SLOP_PT = 14
 const TILT_DEG_PER_PT = 0.3
 const ZOOM_LEVELS_PER_PT = 0.0125
 const GLIDE_MIN_SPEED_PT_PER_S = 250
@@ -26,10 +27,12 @@ export function createSteering(rig, { onTap, onLongPress }) {
   // Fingers that leave a pinch one after the other look like a fling.
   let mayGlide = false
 
-  function kindOfDrag({ numberOfPointers, velocityX, velocityY }) {
+  /** Null while two fingers have not yet shown what they mean. */
+  function kindOfDrag({ numberOfPointers, translationX, translationY }) {
     if (numberOfPointers === 1) return followsTap ? 'zoom' : 'pan'
-    const isUpOrDown = Math.abs(velocityY) > Math.abs(velocityX)
-    return isUpOrDown && !isZooming && !isTurning ? 'tilt' : 'pan'
+    if (isZooming || isTurning) return 'pan'
+    if (Math.hypot(translationX, translationY) < TILT_SLOP_PT) return null
+    return Math.abs(translationY) > Math.abs(translationX) ? 'tilt' : 'pan'
   }
 
   function center() {
@@ -57,18 +60,20 @@ export function createSteering(rig, { onTap, onLongPress }) {
       followsTap = taps.isWaitingAt(event)
       rig.stopGlide()
     },
-    startDrag(event) {
+    startDrag() {
       // A waiting tap means the ground that is under it now.
       if (followsTap) taps.drop()
       else taps.deliver()
-      dragKind = kindOfDrag(event)
-      mayGlide = dragKind === 'pan'
+      mayGlide = true
       rig.hold()
     },
-    drag: (event) => rig.moveTo(cameraAfterDrag(event)),
+    drag(event) {
+      dragKind ??= kindOfDrag(event)
+      if (dragKind) rig.moveTo(cameraAfterDrag(event))
+    },
     endDrag({ velocityX, velocityY }, wasLifted) {
       const isFast = Math.hypot(velocityX, velocityY) >= GLIDE_MIN_SPEED_PT_PER_S
-      if (wasLifted && mayGlide && isFast) {
+      if (dragKind === 'pan' && mayGlide && wasLifted && isFast) {
         rig.play(glideFrom(rig.getView(), { x: velocityX, y: velocityY }))
       }
       dragKind = null
