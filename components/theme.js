@@ -79,14 +79,12 @@ const SATELLITE_SHADOW = 'rgba(23,37,84,0.6)'
 export const casterLooks = {
   map: {
     shadow: 'rgba(26,48,124,0.44)',
-    edgeWidthPt: 1,
     building: { fill: mapColors.roof, edge: mapColors.roofEdge },
     canopy: { fill: mapColors.tree, edge: mapColors.treeEdge },
     structure: { fill: mapColors.drawing, edge: mapColors.drawingEdge },
   },
   satellite: {
     shadow: SATELLITE_SHADOW,
-    edgeWidthPt: 1,
     building: { fill: 'transparent', edge: 'rgba(255,255,255,0.85)' },
     canopy: { fill: SATELLITE_SHADOW, edge: '#a3e635' },
     structure: { fill: 'rgba(16,185,129,0.45)', edge: mapColors.drawing },

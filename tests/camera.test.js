@@ -1,3 +1,4 @@
+import { Skia } from '@shopify/react-native-skia'
 import { fireEvent, screen } from '@testing-library/react-native'
 import FakeMapView from '../dev/MapView.fake'
 import { createLocalFrame } from '../utils/geo/LocalFrame'
@@ -18,7 +19,7 @@ const HOUSE = boxCaster({ center: BERLIN, widthM: 30, depthM: 30, heightM: 40 })
 const renderBerlin = (options) => renderApp({ at: BERLIN, now: NOON, casters: [HOUSE], ...options })
 const mapProps = () => screen.UNSAFE_getByType(FakeMapView).props
 const shownCamera = () => mapProps().ref.current.getCamera()
-const tiltMap = (upPt) => panMap({ y: -upPt }, { numberOfPointers: 2, velocityY: -upPt })
+const tiltMap = (upPt) => panMap({ y: -upPt }, { numberOfPointers: 2 })
 
 async function chooseView(name) {
   await press('Layers')
@@ -187,4 +188,15 @@ describe('tilted 45° and facing east, under a lens unlike the app’s first gue
       y: expect.closeTo(-90, 1),
     })
   })
+})
+
+test('every mesh that panning and scrubbing in 3D hand to Skia is disposed of', async () => {
+  await renderBerlin()
+  const makeVertices = jest.spyOn(Skia, 'MakeVertices')
+  await tiltMap(100)
+  await pinchMap(2)
+  await dragTimelineLeft(60)
+  await panMap({ x: 900 })
+  const made = makeVertices.mock.results.map(({ value }) => value.ref)
+  expect(new Set(made.map((vertices) => vertices.isDeleted()))).toEqual(new Set([true]))
 })

@@ -29,22 +29,23 @@ function handBack(picture) {
   scheduleOnRN(dispose, picture)
 }
 
-/** A `picture` for Skia's Picture, and `redraw(draw)`, which replaces it with `draw(canvas)`. */
+/** A `picture` for Skia's Picture. `redraw(draw)` replaces it, and `redraw(null)` clears it. */
 export function useRedrawablePicture() {
   const picture = useSharedValue(BLANK)
   const shown = useRef(BLANK)
 
-  const show = useCallback(
-    (next) => {
+  const redraw = useCallback(
+    (draw) => {
+      const next = draw ? record(draw) : BLANK
+      if (next === shown.current) return
       picture.set(next)
       if (shown.current !== BLANK) scheduleOnUI(handBack, shown.current)
       shown.current = next
     },
     [picture]
   )
-  useLayoutEffect(() => () => show(BLANK), [show])
+  useLayoutEffect(() => () => redraw(null), [redraw])
 
-  const redraw = useCallback((draw) => show(record(draw)), [show])
   return { picture, redraw }
 }
 

@@ -1,26 +1,55 @@
-import { useEffect, useLayoutEffect, useMemo } from 'react'
+import { useCallback, useEffect, useLayoutEffect, useMemo } from 'react'
 import { createBlockPainter } from '../../components/map/BlockPainter'
-import { useRedrawablePicture } from '../../components/map/usePicture'
+import { paintShadows } from '../../components/map/FlatPainting'
+import { createFootprintPainter } from '../../components/map/FootprintPainter'
+import { usePicture, useRedrawablePicture } from '../../components/map/usePicture'
 import { useCameraRig } from '../../state/useCamera'
+import { useDrawnRegion } from '../../state/useLiveView'
+import { sceneryIn } from '../../utils/blocks/Scenery'
 
-/** The scene's casters standing up, as a picture that is drawn afresh for each tilted frame. */
-export function useStandingBlocks(scene, sun) {
+function useShadows({ shadowStripAt }, sun, surface) {
+  return usePicture(
+    useCallback(
+      (canvas) => paintShadows(canvas, shadowStripAt(sun), surface),
+      [shadowStripAt, sun, surface]
+    )
+  )
+}
+
+function useFootprints({ groups, edgeWidthM }, surface) {
+  const painter = useMemo(() => createFootprintPainter(edgeWidthM), [edgeWidthM])
+  useEffect(() => painter.dispose, [painter])
+  return usePicture(
+    useCallback((canvas) => painter.paint(canvas, groups, surface), [painter, groups, surface])
+  )
+}
+
+/** Drawn afresh for each tilted frame. None stand on a photo, which they would hide. */
+function useBlocks(scene, sun, surface) {
   const rig = useCameraRig()
   const { picture, redraw } = useRedrawablePicture()
   const painter = useMemo(() => createBlockPainter(scene), [scene])
   useEffect(() => painter.dispose, [painter])
 
   useLayoutEffect(() => {
-    let wasFlat = false
     function show(view) {
-      const isFlat = view.camera.tiltDeg === 0
-      if (isFlat && wasFlat) return
-      wasFlat = isFlat
-      redraw((canvas) => painter.paint(canvas, view, sun))
+      const isStanding = surface === 'map' && view.camera.tiltDeg > 0
+      redraw(isStanding ? (canvas) => painter.paint(canvas, view, sun) : null)
     }
     show(rig.getView())
     return rig.subscribe(show)
-  }, [rig, redraw, painter, sun])
+  }, [rig, redraw, painter, sun, surface])
 
   return picture
+}
+
+/** A scene under a sun as three pictures. Each is a shared value that stays the same object. */
+export function useOverlayPictures(scene, sun, surface) {
+  const region = useDrawnRegion(scene.frame)
+  const scenery = useMemo(() => sceneryIn(scene, region), [scene, region])
+  return {
+    shadows: useShadows(scenery, sun, surface),
+    footprints: useFootprints(scenery, surface),
+    blocks: useBlocks(scene, sun, surface),
+  }
 }

@@ -5,10 +5,10 @@
 import { clamp } from '../camera/Mercator'
 import { toDegrees, toRadians, wrapBearing } from '../geo/Angles'
 import { isSunUp } from '../shadow/ShadowRule'
+import { CASTER_SOURCES } from './Scenery'
 
-const SOURCES = ['building', 'canopy', 'structure']
 const ROWS_PER_SOURCE = 4
-export const PALETTE_SIZE = { width: 72, height: SOURCES.length * ROWS_PER_SOURCE }
+export const PALETTE_SIZE = { width: 72, height: CASTER_SOURCES.length * ROWS_PER_SOURCE }
 const COLUMN_DEG = 360 / PALETTE_SIZE.width
 
 // Light runs from 0, a material's shaded colour, to 1, its lit one. Even a grazing sun gives this
@@ -25,7 +25,7 @@ const WHITE_SUN_DEG = 40
 /** The places in the palette of a wall's corners: the two at its foot, then the two at its top. */
 export function wallSwatchOf(source, outward) {
   const x = Math.floor(wrapBearing(toDegrees(Math.atan2(outward.x, outward.y))) / COLUMN_DEG)
-  const y = SOURCES.indexOf(source) * ROWS_PER_SOURCE + 0.5
+  const y = CASTER_SOURCES.indexOf(source) * ROWS_PER_SOURCE + 0.5
   return [
     { x: x + 0.4, y },
     { x: x + 0.6, y },
@@ -36,7 +36,7 @@ export function wallSwatchOf(source, outward) {
 
 /** The places in the palette of a roof's corners. */
 export function roofSwatchOf({ caster, minX, minY, maxX, maxY }, corners) {
-  const firstRow = SOURCES.indexOf(caster.source) * ROWS_PER_SOURCE + 2.5
+  const firstRow = CASTER_SOURCES.indexOf(caster.source) * ROWS_PER_SOURCE + 2.5
   return corners.map(({ x, y }) => ({
     x: (x - minX) / (maxX - minX),
     y: firstRow + (y - minY) / (maxY - minY),
@@ -66,7 +66,7 @@ export function paletteBytesFor(sun, materials) {
     bytes[at + 2] = blue * brightness
   }
 
-  SOURCES.forEach((source, index) => {
+  CASTER_SOURCES.forEach((source, index) => {
     const { wall, roof } = materials[source]
     const row = index * ROWS_PER_SOURCE
     const litWall = mix(wall.golden, wall.lit, whiteness)

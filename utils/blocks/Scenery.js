@@ -1,22 +1,30 @@
-import { prismsIn } from '../shadow/Scene'
+import { boundsOverlap } from '../shadow/Bounds'
 import { createShadowStrip } from '../shadow/ShadowStrip'
+
+/** In the order of drawing: a crown may hang over a roof, and a drawing may cover both. */
+export const CASTER_SOURCES = ['building', 'canopy', 'structure']
 
 // What is both lower and narrower than this casts no shadow that could be seen.
 const SMALLEST_CASTER_PT = 1.5
 
-const NO_SCENERY = { prisms: [], metresPerPoint: 1, shadowStripAt: () => [] }
+const NO_SCENERY = { groups: [], edgeWidthM: 0, shadowStripAt: () => [] }
+
+/** About one point, in steps of half a zoom level, so that outlines outlast a pan. */
+function edgeWidthMAt(metresPerPoint) {
+  return 2 ** (Math.round(Math.log2(metresPerPoint) * 2) / 2)
+}
 
 /**
  * What there is to draw of a scene in a region, and nothing when there is no region.
- * @returns `{prisms, metresPerPoint, shadowStripAt(sun)}`
+ * @returns `{groups, edgeWidthM, shadowStripAt(sun)}`
  */
 export function sceneryIn(scene, region) {
   if (!region) return NO_SCENERY
   const { bounds, metresPerPoint } = region
   const minSizeM = SMALLEST_CASTER_PT * metresPerPoint
   return {
-    prisms: prismsIn(scene.groups, bounds),
-    metresPerPoint,
+    groups: scene.groups.filter((group) => boundsOverlap(group, bounds)),
+    edgeWidthM: edgeWidthMAt(metresPerPoint),
     shadowStripAt: createShadowStrip(scene, bounds, { minSizeM }),
   }
 }
