@@ -24,7 +24,9 @@ export const files = {
   },
 
   async renameFolder(path, newName) {
-    folderAt(path).rename(newName)
+    const folder = folderAt(path)
+    // Before Android 8, Expo's `rename` leaves a folder's files behind. `move` is one step on all.
+    await folder.move(new Directory(folder.parentDirectory, newName))
   },
 
   async removeFolder(path) {
