@@ -60,7 +60,7 @@ export default function FakeMapView({ ref, initialCamera, mode, onReady }) {
         </Group>
       </Canvas>
       <Text style={styles.logo} allowFontScaling={false}>
-        {mode === 'satellite' ? 'Stand-in map\nNo satellite imagery' : 'Stand-in map'}
+        {mode === 'satellite' ? 'Stand-in map\nNo imagery' : 'Stand-in map'}
       </Text>
     </View>
   )

@@ -60,5 +60,5 @@ test('moved far out, draws the Sahara east of the Atlantic', async () => {
 
 test('says that it has no imagery in satellite mode', () => {
   renderMap(RIVER_SPREE, 'satellite')
-  expect(screen.getByText(/No satellite imagery/)).toBeOnTheScreen()
+  expect(screen.getByText(/No imagery/)).toBeOnTheScreen()
 })
