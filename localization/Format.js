@@ -52,6 +52,12 @@ export function createFormat({ t, units, uses24HourClock }) {
     coordinates: ({ lat, lon }) =>
       `${lat.toFixed(COORDINATE_DIGITS)}, ${lon.toFixed(COORDINATE_DIGITS)}`,
 
+    /** "38°" or "−3°" */
+    elevation(elevationDeg) {
+      const wholeDeg = Math.round(elevationDeg)
+      return `${wholeDeg < 0 ? '−' : ''}${Math.abs(wholeDeg)}°`
+    },
+
     /** "SW" */
     compass: (bearingDeg) => t(`compass.${compassPointOf(bearingDeg)}`),
   }

@@ -1,14 +1,6 @@
 // The moment that the map shows. It has several contexts, so that a scrub re-renders only what
 // shows the minute.
-import {
-  createContext,
-  useContext,
-  useEffect,
-  useLayoutEffect,
-  useMemo,
-  useRef,
-  useState,
-} from 'react'
+import { createContext, useContext, useEffect, useMemo, useState } from 'react'
 import { daylightOn } from '../utils/sun/Daylight'
 import { isWithinDay, localDayOf, moveIntoDay } from '../utils/time/LocalDay'
 import { roundToMinute } from '../utils/time/Minutes'
@@ -55,15 +47,9 @@ function useChosenInstant(onlyDay, timeZone) {
 
 function useActions(instant, choose) {
   const { scrubber, interrupt } = useScrubber(instant, choose)
-  const latestInstant = useRef(instant)
-  useLayoutEffect(() => {
-    latestInstant.current = instant
-  }, [instant])
-
   return useMemo(
     () => ({
       scrubber,
-      getInstant: () => latestInstant.current,
       setInstant(wanted) {
         interrupt()
         choose(roundToMinute(wanted))
@@ -124,5 +110,5 @@ export const useViewedTime = () => useContext(TimeContext)
  */
 export const useViewedDay = () => useContext(DayContext)
 
-/** `{setInstant, goToNow, getInstant, scrubber}`, which never change. */
+/** `{setInstant, goToNow, scrubber}`, which never change. */
 export const useTimeActions = () => useContext(ActionsContext)

@@ -15,7 +15,6 @@ const AnimatedPath = Animated.createAnimatedComponent(Path)
 
 const HALO_RADIUS_PT = 18
 const SUN_RADIUS_PT = 7
-const SET_SUN_OPACITY = 0.55
 
 const pathThrough = (xsPt, ysPt) => `M${xsPt.map((x, index) => `${x},${ysPt[index]}`).join('L')}`
 
@@ -26,14 +25,11 @@ function skyPathOf({ xsPt, ysPt, horizonYPt }) {
 }
 
 function SunDot({ plot, position }) {
-  const { instants, xsPt, ysPt, horizonYPt } = plot
+  const { instants, xsPt, ysPt } = plot
   const placeStyle = useAnimatedStyle(() => {
     const translateX = interpolate(position.get(), instants, xsPt, 'clamp')
     const translateY = interpolate(position.get(), instants, ysPt, 'clamp')
-    return {
-      opacity: translateY > horizonYPt ? SET_SUN_OPACITY : 1,
-      transform: [{ translateX }, { translateY }],
-    }
+    return { transform: [{ translateX }, { translateY }] }
   })
   const center = { cx: HALO_RADIUS_PT, cy: HALO_RADIUS_PT }
 

@@ -21,7 +21,7 @@ export default {
       extreme: 'Extreme',
     },
   },
-  arc: { label: 'Sun on its arc', highest: 'Highest {{elevation}}° at {{time}}' },
+  arc: { label: 'Sun on its arc', highest: 'Highest {{elevation}} at {{time}}' },
   date: {
     title: 'Choose a date',
     calendar: 'Calendar',

@@ -21,7 +21,7 @@ export default {
       extreme: 'Extremo',
     },
   },
-  arc: { label: 'El sol en su recorrido', highest: 'Altura máxima: {{elevation}}° ({{time}})' },
+  arc: { label: 'El sol en su recorrido', highest: 'Altura máxima: {{elevation}} ({{time}})' },
   date: {
     title: 'Elegir una fecha',
     calendar: 'Calendario',

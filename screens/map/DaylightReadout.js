@@ -39,7 +39,7 @@ export default function DaylightReadout() {
 
   if (isUpAllDay || isDownAllDay) {
     return (
-      <Typography isCompact variant='body' className='w-[72px]' tone={isUpAllDay ? 'sun' : 'shade'}>
+      <Typography isCompact variant='body' className='w-[66px]' tone={isUpAllDay ? 'sun' : 'shade'}>
         {t(isUpAllDay ? 'upAllDay' : 'downAllDay')}
       </Typography>
     )

@@ -25,7 +25,7 @@ function OpenPanel() {
   const caption = useMemo(() => {
     const { solarNoon } = day.daylight
     return t('arc.highest', {
-      elevation: format.number(sunSampleAt(solarNoon, day.point).elevationDeg, 0),
+      elevation: format.elevation(sunSampleAt(solarNoon, day.point).elevationDeg),
       time: format.time(solarNoon, day.timeZone),
     })
   }, [day, format, t])

@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '../time/Minutes'
-import { BAND_EDGES_DEG, HORIZON_REFRACTION_DEG, sunSampleAt } from './SunSample'
+import { BAND_EDGES_DEG } from './Bands'
+import { HORIZON_REFRACTION_DEG, sunSampleAt } from './SunSample'
 
 // The Earth turns a quarter of a degree a minute, so the sun never climbs or sinks faster.
 const MAX_CLIMB_DEG_PER_MINUTE = 0.26
