@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable'
-import { useEffect, useRef } from 'react'
+import { useEffect, useRef, useState } from 'react'
 import Icon from './Icon'
 import Typography from './Typography'
 
@@ -11,16 +11,19 @@ const DELETE_DISTANCE_PT = 96
 /**
  * A list row that a swipe to the left deletes. `onDelete` resolves with whether it did, and the
  * row slides back if not. The row must also offer a button, for those who can't swipe.
+ * `children(isSwiping)` draws it: the row follows the pointer, so letting go can count as a press.
  */
 export default function SwipeToDelete({ itemId, onDelete, children }) {
   const { t } = useTranslation()
   const swipeable = useRef(null)
+  const [swipedId, setSwipedId] = useState(null)
 
   // The list recycles rows, so a swiped row comes back holding another item.
   useEffect(() => swipeable.current.reset(), [itemId])
 
   async function deleteOrClose() {
     const isDeleted = await onDelete()
+    setSwipedId(null)
     if (!isDeleted) swipeable.current?.close()
   }
 
@@ -36,9 +39,11 @@ export default function SwipeToDelete({ itemId, onDelete, children }) {
       ref={swipeable}
       rightThreshold={DELETE_DISTANCE_PT}
       renderRightActions={renderBacking}
+      onSwipeableOpenStartDrag={() => setSwipedId(itemId)}
+      onSwipeableClose={() => setSwipedId(null)}
       onSwipeableOpen={deleteOrClose}
     >
-      <View className='bg-page'>{children}</View>
+      <View className='bg-page'>{children(swipedId === itemId)}</View>
     </ReanimatedSwipeable>
   )
 }

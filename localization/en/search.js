@@ -8,7 +8,7 @@ export default {
   suggestions: 'Results',
   areaContents: 'Buildings: {{buildings}} · Trees: {{trees}}',
   hasShadows: 'Shadows',
-  hint: 'You can also paste a map link, or coordinates such as 48.8584, 2.2945.',
+  hint: 'You can also paste a map link, or coordinates such as 48.8584,\u00a02.2945.',
   noMatch: 'Nothing found for “{{text}}”',
   noMatchHelp:
     'Try the nearest town, or paste coordinates. Streets are found only in areas with shadows.',
@@ -21,7 +21,8 @@ export default {
   unreadableLink: 'No coordinates found in this link',
   advice: {
     outOfRange: 'Latitude comes first, from −90 to 90. Longitude runs from −180 to 180.',
-    commas: 'A comma here could be a decimal mark or a separator. Write them like 48.85, 2.29.',
+    commas:
+      'A comma here could be a decimal mark or a separator. Write them like 48.85,\u00a02.29.',
     letterO: 'O means east in some languages and west in others. Write E or W.',
     signAndLetter: 'Use either a sign or N, S, E and W, not both.',
     sameAxis: 'Give one latitude (N or S) and one longitude (E or W).',

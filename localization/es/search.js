@@ -8,7 +8,7 @@ export default {
   suggestions: 'Resultados',
   areaContents: 'Edificios: {{buildings}} · Árboles: {{trees}}',
   hasShadows: 'Sombras',
-  hint: 'También puedes pegar un enlace de mapa o unas coordenadas, como 48.8584, 2.2945.',
+  hint: 'También puedes pegar un enlace de mapa o unas coordenadas, como 48.8584,\u00a02.2945.',
   noMatch: 'Sin resultados para «{{text}}»',
   noMatchHelp:
     'Prueba con la ciudad más cercana o pega unas coordenadas. Solo hay calles en las zonas con sombras.',
@@ -21,7 +21,7 @@ export default {
   unreadableLink: 'No se encontraron coordenadas en este enlace',
   advice: {
     outOfRange: 'Primero va la latitud, de −90 a 90. La longitud va de −180 a 180.',
-    commas: 'Aquí una coma puede ser decimal o separar dos números. Escribe 48.85, 2.29.',
+    commas: 'Aquí una coma puede ser decimal o separar dos números. Escribe 48.85,\u00a02.29.',
     letterO: 'O es el oeste en unos idiomas y el este en otros. Escribe W o E.',
     signAndLetter: 'Usa un signo o N, S, E y W, pero no ambos.',
     sameAxis: 'Indica una latitud (N o S) y una longitud (E o W).',

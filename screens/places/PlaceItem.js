@@ -24,16 +24,18 @@ export default function PlaceItem({ place, olderCount }) {
 
   return (
     <SwipeToDelete itemId={place.id} onDelete={() => deletePlace(place)}>
-      <PlaceRow
-        name={place.name}
-        whereabouts={place.address ?? format.coordinates(place)}
-        isReadOnly={!allows('morePlaces', { placeCount: olderCount })}
-        onOpen={showOnMap}
-        onEdit={() => openSheet('renamePlace', { place, olderCount })}
-        onDelete={() => deletePlace(place)}
-      >
-        <PlaceHours place={place} />
-      </PlaceRow>
+      {(isSwiping) => (
+        <PlaceRow
+          name={place.name}
+          whereabouts={place.address ?? format.coordinates(place)}
+          isReadOnly={!allows('morePlaces', { placeCount: olderCount })}
+          onOpen={() => !isSwiping && showOnMap()}
+          onEdit={() => openSheet('renamePlace', { place, olderCount })}
+          onDelete={() => deletePlace(place)}
+        >
+          <PlaceHours place={place} />
+        </PlaceRow>
+      )}
     </SwipeToDelete>
   )
 }
