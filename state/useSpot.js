@@ -1,4 +1,5 @@
 import { createContext, useContext, useMemo, useState } from 'react'
+import { distanceBetweenM } from '../utils/geo/Distance'
 import { mainBlockersOf } from '../utils/spot/Blockers'
 import { moveToFloor } from '../utils/spot/Floors'
 import { createSpot } from '../utils/spot/Spot'
@@ -9,26 +10,38 @@ import { useScene } from './useScene'
 import { useSheetStack } from './useSheet'
 import { useViewedDay } from './useViewedTime'
 
+// A zoom moves the centre by a rounding error.
+const SAME_POINT_M = 0.1
+
 const SpotContext = createContext(null)
 
 export function useIsReportOpen() {
   return useSheetStack().some(({ name, isClosing }) => name === 'report' && !isClosing)
 }
 
-/** A choice that holds only until the map's centre leaves `point`. After that it is null. */
-function useChoiceAt(point) {
-  const [choice, setChoice] = useState(null)
-  return [choice?.point === point ? choice.value : null, (value) => setChoice({ point, value })]
+/** State that holds only for the point at which it was set. Elsewhere it is null. */
+function useStateAt(point) {
+  const [held, setHeld] = useState(null)
+  const isHere = held !== null && distanceBetweenM(held.point, point) < SAME_POINT_M
+  return [isHere ? held.value : null, (value) => setHeld({ point, value })]
+}
+
+/** Zooming out loads a wider scene. Meanwhile the last one still answers for the same centre. */
+function useSceneAt(point) {
+  const { scene, status } = useScene()
+  const [lastScene, setLastScene] = useStateAt(point)
+  if (scene && scene !== lastScene) setLastScene(scene)
+  return status === 'loading' ? lastScene : scene
 }
 
 export function SpotProvider({ children }) {
-  const { scene } = useScene()
   const { point, dayStart, dayEnd } = useViewedDay()
+  const scene = useSceneAt(point)
   const { isDrawing } = useDrawing()
   const { allows } = useEntitlement()
   const isReportOpen = useIsReportOpen()
-  const [chosenFloor, setFloor] = useChoiceAt(point)
-  const [highlightedId, highlight] = useChoiceAt(point)
+  const [chosenFloor, setFloor] = useStateAt(point)
+  const [highlightedId, highlight] = useStateAt(point)
 
   const floor = chosenFloor === 0 || allows('spotHeight') ? chosenFloor : null
   const surfaceSpot = useMemo(() => scene && createSpot(scene, point), [scene, point])

@@ -1,5 +1,6 @@
 import { readBadge } from './support/badge'
 import { boxCaster } from './support/casters'
+import { pinchMap } from './support/gestures'
 import { BALCONY, blockToTheSouth, houseOverTheSpot, LOW_BLOCK } from './support/parisBalcony'
 import { readSunnyStrip, renderParis } from './support/report'
 import { dragTimelineLeft } from './support/viewedTime'
@@ -43,6 +44,15 @@ test('the midnight sun is given no end', async () => {
   const casters = [boxCaster({ center: TROMSO })]
   await renderParis({ at: TROMSO, casters, now: '2027-06-21T12:00:00+02:00' })
   expect(readBadge().next).toBe('past midnight')
+})
+
+test('the badge keeps its answer while zooming out loads more buildings', async () => {
+  const load = jest.fn(async () => [LOW_BLOCK])
+  await renderParis({ casterSource: { load } })
+  load.mockClear().mockReturnValue(new Promise(() => {}))
+  await pinchMap(1 / 4)
+  expect(load).toHaveBeenCalled()
+  expect(readBadge().next).toBe('until 14:58')
 })
 
 describe('missing data never reads as sunshine', () => {

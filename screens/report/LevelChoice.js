@@ -2,16 +2,13 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import ChoicePills from '../../components/controls/ChoicePills'
 import FloorStepper from '../../components/spot/FloorStepper'
-import Remark from '../../components/spot/Remark'
 import { useEntitlement } from '../../state/useEntitlement'
 import { useGate } from '../../state/useGate'
 import { useSpot } from '../../state/useSpot'
-import { compassPointOf } from '../../utils/geo/Angles'
 import { levelOf, topFloorAt } from '../../utils/spot/Floors'
-import CorrectHeightButton from './CorrectHeightButton'
 import { useSpotWords } from './useSpotWords'
 
-/** Ground, a floor or the roof, and which wall that means inside a building. */
+/** Ground, a floor or the roof. */
 export default function LevelChoice() {
   const { t } = useTranslation('spot')
   const words = useSpotWords()
@@ -19,13 +16,12 @@ export default function LevelChoice() {
   const gate = useGate()
   const { surfaceSpot, spot, setFloor } = useSpot()
 
-  const building = surfaceSpot.surface.roof
   const level = levelOf(spot)
   const topFloor = topFloorAt(surfaceSpot)
   const options = [
     { value: 'ground', label: t('level.ground') },
     topFloor > 0 && { value: 'floor', label: t('level.floor'), isLocked: !allows('spotHeight') },
-    building && { value: 'roof', label: t('level.roof') },
+    surfaceSpot.surface.roof && { value: 'roof', label: t('level.roof') },
   ].filter(Boolean)
 
   function choose(chosen) {
@@ -44,14 +40,6 @@ export default function LevelChoice() {
           label={words.floor(spot.floor)}
           onChange={setFloor}
         />
-      )}
-      {spot.wall && (
-        <Remark icon='compass-outline' tone='accent'>
-          {t('level.wall', { direction: t(`facing.${compassPointOf(spot.wall.facingDeg)}`) })}
-        </Remark>
-      )}
-      {building && spot.floor === topFloor && (
-        <CorrectHeightButton caster={building.caster} label={t('level.moreFloors')} />
       )}
     </View>
   )

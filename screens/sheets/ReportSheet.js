@@ -16,6 +16,7 @@ import DaySpells from '../report/DaySpells'
 import DaySummary from '../report/DaySummary'
 import EstimateRange from '../report/EstimateRange'
 import LevelChoice from '../report/LevelChoice'
+import WallNote from '../report/WallNote'
 import YearSection from '../report/YearSection'
 import Sheet from './Sheet'
 
@@ -74,6 +75,7 @@ export default function ReportSheet({ point, name }) {
         <>
           <LevelChoice />
           <DaySummary />
+          {spot.wall && <WallNote />}
           {spot.coverage === 'drawings' && (
             <Remark icon='pencil-outline' tone='sun'>
               {t('home:banner.drawingsOnly')}
