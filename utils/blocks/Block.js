@@ -1,6 +1,7 @@
 // A prism as the faces that can be seen of it, whatever the camera.
 
 import { polygonContains } from '../geo/Rings'
+import { boundsOverlap } from '../shadow/Bounds'
 import { prismsIn } from '../shadow/Scene'
 import { footprintMeshOf, outwardOf } from './Footprint'
 import { roofSwatchOf, wallSwatchOf } from './Palette'
@@ -9,15 +10,13 @@ import { roofSwatchOf, wallSwatchOf } from './Palette'
 const TOUCHING_M = 0.3
 const SAMPLES_ALONG_WALL = [0.5, 0.1, 0.9]
 
-function neighboursOf(prism, scene) {
-  const { minX, minY, maxX, maxY } = prism
-  const reach = {
+function reachOf({ minX, minY, maxX, maxY }) {
+  return {
     minX: minX - TOUCHING_M,
     minY: minY - TOUCHING_M,
     maxX: maxX + TOUCHING_M,
     maxY: maxY + TOUCHING_M,
   }
-  return prismsIn(scene.groups, reach).filter((other) => other !== prism)
 }
 
 function heightMAt(prisms, x, y) {
@@ -85,16 +84,22 @@ function roofTrianglesOf(corners, indices) {
 }
 
 /**
- * @returns `{heightM, corners, walls, roofTriangles, roofSwatch}`. Walls and triangles name their
+ * A block for each prism in one of the scene's groups.
+ * @returns `[{prism, corners, walls, roofTriangles, roofSwatch}]`. Walls and triangles name their
  *   corners by index, and have their middle at `x`, `y`.
  */
-export function toBlock(prism, scene) {
-  const { corners, indices } = footprintMeshOf(prism)
-  return {
-    heightM: prism.heightM,
-    corners,
-    walls: wallsOf(prism, corners, neighboursOf(prism, scene)),
-    roofTriangles: roofTrianglesOf(corners, indices),
-    roofSwatch: roofSwatchOf(prism, corners),
-  }
+export function blocksOf(group, scene) {
+  const nearby = prismsIn(scene.groups, reachOf(group))
+  return group.prisms.map((prism) => {
+    const reach = reachOf(prism)
+    const neighbours = nearby.filter((other) => other !== prism && boundsOverlap(other, reach))
+    const { corners, indices } = footprintMeshOf(prism)
+    return {
+      prism,
+      corners,
+      walls: wallsOf(prism, corners, neighbours),
+      roofTriangles: roofTrianglesOf(corners, indices),
+      roofSwatch: roofSwatchOf(prism, corners),
+    }
+  })
 }

@@ -1,6 +1,6 @@
 // The blocks in view as one mesh of triangles, far to near. It is made afresh for every frame.
 
-import { toBlock } from './Block'
+import { blocksOf } from './Block'
 import { createDepthSorter } from './DepthSorter'
 import { growthAt, sightOf } from './Sight'
 
@@ -11,27 +11,21 @@ const TRIANGLES_PER_CORNER = 4
 // Skia's indices have 16 bits.
 const MAX_CORNERS = Math.floor(2 ** 16 / VERTICES_PER_CORNER)
 
-function cornerCountOf(prisms) {
-  let count = 0
-  for (const { rings } of prisms) {
-    for (const ring of rings) count += ring.length / 2
-  }
-  return count
-}
+const cornerCountOf = (blocks) => blocks.reduce((count, { corners }) => count + corners.length, 0)
 
-/** All of the prisms, or the tallest of them when there are more than one mesh can hold. */
-function thoseThatFit(prisms) {
-  if (cornerCountOf(prisms) <= MAX_CORNERS) return prisms
+/** All of the blocks, or the tallest of them when there are more than one mesh can hold. */
+function thoseThatFit(blocks) {
+  if (cornerCountOf(blocks) <= MAX_CORNERS) return blocks
   let cornerCount = 0
-  return prisms
-    .sort((a, b) => b.heightM - a.heightM)
-    .filter((prism) => {
-      cornerCount += cornerCountOf([prism])
+  return blocks
+    .sort((a, b) => b.prism.heightM - a.prism.heightM)
+    .filter(({ corners }) => {
+      cornerCount += corners.length
       return cornerCount <= MAX_CORNERS
     })
 }
 
-/** It writes by index: on Hermes, `push` and `for…of` for each vertex would double a frame's time. */
+/** It writes by index: on Hermes, `push` and `for…of` for each vertex are too slow for a frame. */
 function createMeshBuilder(sight, cornerCount) {
   const { eye, spreadAt } = sight
   const { sliceAt, add, listFarToNear } = createDepthSorter(
@@ -46,7 +40,7 @@ function createMeshBuilder(sight, cornerCount) {
     return { x: eye.x + (x - eye.x) * spread, y: eye.y + (y - eye.y) * spread }
   }
 
-  function addRoof({ heightM, corners, roofSwatch, roofTriangles }) {
+  function addRoof({ prism: { heightM }, corners, roofSwatch, roofTriangles }) {
     const first = count
     const spread = spreadAt(heightM)
     count += corners.length
@@ -58,7 +52,7 @@ function createMeshBuilder(sight, cornerCount) {
     }
   }
 
-  function addWall({ from, to, footM, x, y, swatch }, { heightM, corners }, roofStart) {
+  function addWall({ from, to, footM, x, y, swatch }, { prism, corners }, roofStart) {
     const first = count
     count += 4
     positions[first] = footM > 0 ? raise(corners[from], spreadAt(footM)) : corners[from]
@@ -66,7 +60,7 @@ function createMeshBuilder(sight, cornerCount) {
     positions[first + 2] = positions[roofStart + from]
     positions[first + 3] = positions[roofStart + to]
     swatchLists.push(swatch)
-    const slice = sliceAt(x, y, (footM + heightM) / 2)
+    const slice = sliceAt(x, y, (footM + prism.heightM) / 2)
     add(slice, first, first + 1, first + 2)
     add(slice, first + 1, first + 3, first + 2)
   }
@@ -95,21 +89,22 @@ function createMeshBuilder(sight, cornerCount) {
  *   the scene's metres, and swatches are their places in the palette.
  */
 export function createBlockMesher(scene) {
-  const blocksByPrism = new Map()
+  const blocksByGroup = new Map()
+
+  function blocksInSight({ maySee }) {
+    return scene.groups.filter(maySee).flatMap((group) => {
+      if (!blocksByGroup.has(group)) blocksByGroup.set(group, blocksOf(group, scene))
+      return blocksByGroup.get(group).filter(({ prism }) => maySee(prism))
+    })
+  }
 
   return (view) => {
     if (growthAt(view.camera) === 0) return null
     const sight = sightOf(view, scene.frame)
-    const prisms = thoseThatFit(
-      scene.groups.filter(sight.maySee).flatMap((group) => group.prisms.filter(sight.maySee))
-    )
-    if (prisms.length === 0) return null
-
-    const builder = createMeshBuilder(sight, cornerCountOf(prisms))
-    for (const prism of prisms) {
-      if (!blocksByPrism.has(prism)) blocksByPrism.set(prism, toBlock(prism, scene))
-      builder.addBlock(blocksByPrism.get(prism))
-    }
-    return builder.finish()
+    const blocks = thoseThatFit(blocksInSight(sight))
+    const builder = createMeshBuilder(sight, cornerCountOf(blocks))
+    blocks.forEach(builder.addBlock)
+    const mesh = builder.finish()
+    return mesh.indices.length > 0 ? mesh : null
   }
 }
