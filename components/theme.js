@@ -60,7 +60,7 @@ export const uvColors = {
 /** What is drawn on the map. */
 export const mapColors = {
   blank: '#e8eaed',
-  night: 'rgba(15,23,42,0.6)',
+  night: 'rgba(8,18,74,0.6)',
   roof: '#fdf5e6',
   roofEdge: '#d9ccb6',
   tree: '#7cbf72',

@@ -4,7 +4,7 @@ import { boxCaster, boxCorners, polygonCaster, treeCaster } from './support/cast
 import { MAP_CENTER, panMap, pinchMap } from './support/gestures'
 import { screenPositionOf } from './support/pinhole'
 import { readOverlay } from './support/pixels'
-import { renderApp } from './support/renderApp'
+import { press, renderApp } from './support/renderApp'
 import { dragTimelineLeft } from './support/viewedTime'
 
 const OSLO = { lat: 59.9139, lon: 10.7522 }
@@ -24,7 +24,7 @@ function drawnAt(spots, center = OSLO) {
 }
 
 const arrowDescriptions = () =>
-  screen.getAllByLabelText(/ direction: /).map((label) => label.props['aria-label'])
+  screen.queryAllByLabelText(/ direction: /).map((label) => label.props['aria-label'])
 
 test('acceptance check 2: dragging the timeline 60 points left turns the drawn shadows', async () => {
   const northAndNorthByEast = [{ northM: 90 }, { eastM: 27, northM: 86 }]
@@ -108,6 +108,12 @@ describe('the arrows', () => {
   test('leave out a sun that is down', async () => {
     await renderOslo({ now: OSLO_MIDNIGHT })
     expect(arrowDescriptions()).toEqual(['Sunrise direction: E', 'Sunset direction: W'])
+  })
+
+  test('make way for a drawing', async () => {
+    await renderOslo({ owns: 'lifetime' })
+    await press('Draw')
+    expect(arrowDescriptions()).toEqual([])
   })
 
   test('leave out sunrise and sunset on a polar day', async () => {

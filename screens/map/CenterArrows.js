@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import DirectionArrows from '../../components/map/DirectionArrows'
 import { useCamera } from '../../state/useCamera'
 import { useCenterSun } from '../../state/useCenterSun'
+import { useDrawing } from '../../state/useDrawing'
 import { useFormat } from '../../state/useFormat'
 import { useLiveAngleDeg } from '../../state/useLiveView'
 import { useViewedDay } from '../../state/useViewedTime'
@@ -23,11 +24,15 @@ export default function CenterArrows() {
   const format = useFormat()
   const { camera, viewport } = useCamera()
   const { daylight } = useViewedDay()
+  const { isDrawing } = useDrawing()
   const sun = useCenterSun()
   const headingDeg = useLiveAngleDeg('headingDeg')
   const tiltDeg = useLiveAngleDeg('tiltDeg')
 
   const horizonArrows = useMemo(() => horizonArrowsOf(daylight, camera), [daylight, camera])
+  // They would cover a drawing's corners and lengths.
+  if (isDrawing) return <DirectionArrows arrows={[]} />
+
   const sunArrows = isSunUp(sun) ? [{ kind: 'sun', bearingDeg: sun.azimuthDeg }] : []
   const arrows = [...sunArrows, ...horizonArrows].map(({ kind, bearingDeg }) => {
     const label = t(`arrow.${kind}`)
