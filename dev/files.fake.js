@@ -15,10 +15,10 @@ export function createFilesIn(store) {
     async writeText(path, text) {
       await store.set(path, text)
     },
-    async renameFolder(folder, newName) {
-      const renamed = folder.replace(/[^/]+$/, newName)
+    async moveFolder(folder, newParent) {
+      const moved = `${newParent}/${folder.split('/').pop()}`
       for (const path of await pathsUnder(folder)) {
-        await store.set(path.replace(folder, renamed), await store.get(path))
+        await store.set(path.replace(folder, moved), await store.get(path))
         await store.delete(path)
       }
     },

@@ -14,8 +14,8 @@ journey('adds a file, reloads, finds an address in it and sees shadows', {}, asy
 
   await page.reload()
   await press('Search')
-  await page.getByLabel('Search for a place').fill('rue des erables 7')
-  await page.getByRole('button', { name: /^Rue des Érables 7/ }).click()
+  await page.getByLabel('Search for a place').fill('7 rue des erables')
+  await page.getByRole('button', { name: /^7 Rue des Érables/ }).click()
 
   // The address is the middle of its house, so only the added file can put a roof there.
   await page.getByText('In sun · roof').waitFor()

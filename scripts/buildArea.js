@@ -5,6 +5,7 @@ import { readAreaFile } from '../utils/area/AreaFile'
 import { layOutArea } from '../utils/area/AreaFolder'
 import { canopyCastersOf } from '../utils/area/Canopy'
 import { isOnGlobe } from '../utils/area/Geometry'
+import { bboxOf } from '../utils/geo/Bbox'
 import { runToEnd } from '../utils/jobs/Slices'
 import { readRaster } from './area/readRaster'
 import { writeBundle } from './area/writeBundle'
@@ -35,13 +36,19 @@ function readMap(file) {
   return readAreaFile((file.endsWith('.gz') ? gunzipSync(bytes) : bytes).toString())
 }
 
+function extentOf({ positionAt, columnCount, rowCount }) {
+  return bboxOf([positionAt(0, 0), positionAt(columnCount, rowCount)])
+}
+
 async function readContent({ map, canopy, credit }) {
   const mapped = map ? await readMap(map) : NOTHING
-  const cells = canopy ? canopyCastersOf(await readRaster(readFileSync(canopy))) : []
+  const raster = canopy && (await readRaster(readFileSync(canopy)))
+  const cells = raster ? canopyCastersOf(raster) : []
   const content = {
     ...mapped,
     casters: mapped.casters.concat(cells),
     treeCount: mapped.treeCount + cells.length,
+    surveyedBbox: map ? mapped.surveyedBbox : extentOf(raster),
     credit: credit ?? (canopy ? null : mapped.credit),
   }
   if (content.casters.length === 0) throw new Error('The raster has no canopy 2 m or taller.')

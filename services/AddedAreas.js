@@ -1,5 +1,5 @@
 // Areas that the user added. Each is a folder with a number for a name, the highest being the
-// newest. A folder only gets or loses its number in one rename, so wherever the app is stopped,
+// newest. A folder arrives and leaves in one move, so wherever the app is stopped,
 // an area is either whole or absent.
 
 import { parseRecord, RECORD_FILE } from '../utils/area/AreaFolder'
@@ -38,14 +38,15 @@ export function createAddedAreas(files) {
   /** `beforeEachFile(share)` is awaited, and calls the whole thing off by throwing. */
   async function add(areaFiles, areaName, beforeEachFile) {
     const newFiles = [...areaFiles, { name: NAME_FILE, text: areaName }]
+    const [newest = 0] = await numbersNewestFirst()
+    const folder = pathOf(SCRATCH, newest + 1)
     await clearScratch()
     try {
       for (const [index, { name, text }] of newFiles.entries()) {
         await beforeEachFile(index / newFiles.length)
-        await files.writeText(pathOf(SCRATCH, name), text)
+        await files.writeText(`${folder}/${name}`, text)
       }
-      const [newest = 0] = await numbersNewestFirst()
-      await files.renameFolder(pathOf(SCRATCH), String(newest + 1))
+      await files.moveFolder(folder, ROOT)
     } catch (error) {
       await clearScratch()
       throw error
@@ -54,7 +55,7 @@ export function createAddedAreas(files) {
 
   async function remove({ number }) {
     await clearScratch()
-    await files.renameFolder(pathOf(number), SCRATCH)
+    await files.moveFolder(pathOf(number), pathOf(SCRATCH))
     await clearScratch()
   }
 

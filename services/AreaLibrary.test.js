@@ -35,7 +35,7 @@ async function groundAt(point) {
 /** The files as they were after each change that `work` made to them. */
 async function statesDuring(work) {
   const states = []
-  for (const method of ['writeText', 'renameFolder', 'removeFolder']) {
+  for (const method of ['writeText', 'moveFolder', 'removeFolder']) {
     const change = files[method]
     files[method] = (...args) => change(...args).then(() => states.push(files.snapshot()))
   }
@@ -139,7 +139,7 @@ describe('nothing is half done', () => {
   })
 
   test('when a killed import has left files behind', async () => {
-    await files.writeText('areas/unfinished/tile-7.json', '[[')
+    await files.writeText('areas/unfinished/2/tile-7.json', '[[')
     await addTown('Later', { heightM: 20 })
     expect(Object.values(files.snapshot())).not.toContain('[[')
   })

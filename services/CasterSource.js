@@ -17,20 +17,20 @@ export function createCasterSource(areas) {
   const tilesInMemory = new Map()
   const inTurn = createTurns()
 
-  /** An area's tiles in the box as `{key, rows}`, without rows for those in memory. */
+  /** An area's tiles in the box as `{key, rows, area}`, with no rows for those in memory. */
   async function readTiles({ area, tiles, readJson }, bbox) {
     const found = []
     for (const { file } of tiles.filter((tile) => bboxesOverlap(bbox, tile.bbox))) {
       const key = `${area.id}/${file}`
-      found.push({ key, rows: tilesInMemory.has(key) ? null : await readJson(file) })
+      found.push({ key, area, rows: tilesInMemory.has(key) ? null : await readJson(file) })
     }
     return found
   }
 
-  function* openTile({ key, rows }) {
+  function* openTile({ key, rows, area }) {
     let tile = tilesInMemory.get(key)
     if (!tile) {
-      const casters = yield* decodeTile(rows)
+      const casters = yield* decodeTile(rows, area.surveyedBbox)
       const bboxes = yield* mapInSteps(casters, ({ footprint }) => bboxOf(footprint[0]))
       tile = { casters, bboxes }
     }

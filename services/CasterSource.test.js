@@ -39,6 +39,12 @@ test('Berlin’s TV tower casts a long, slim shadow', async () => {
   expect([isShaded(0, 240), isShaded(12, 150)]).toEqual([true, false])
 })
 
+test('casters near Berlin’s cut edge say that the streets beyond were not surveyed', async () => {
+  const beyond = { lat: 52.5272, lon: 13.4135 }
+  const [{ surveyedBbox }] = await source.load(bboxAround(beyond, 200))
+  expect(surveyedBbox.north).toBeLessThan(beyond.lat)
+})
+
 test('a box gives only the casters that it touches', async () => {
   await addFeatures(
     boxFeature({ height: 5 }, { eastM: 203 }),

@@ -23,10 +23,11 @@ export const files = {
     file.write(text)
   },
 
-  async renameFolder(path, newName) {
-    const folder = folderAt(path)
-    // Before Android 8, Expo's `rename` leaves a folder's files behind. `move` is one step on all.
-    await folder.move(new Directory(folder.parentDirectory, newName))
+  /** Moves a folder into another in one step, which Expo's `rename` can't do before Android 8. */
+  async moveFolder(path, newParentPath) {
+    const newParent = folderAt(newParentPath)
+    newParent.create({ intermediates: true, idempotent: true })
+    await folderAt(path).move(newParent)
   },
 
   async removeFolder(path) {

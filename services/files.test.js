@@ -22,10 +22,10 @@ describe.each([
     expect(await files.listFolder('nowhere')).toEqual([])
   })
 
-  test('a renamed folder keeps its files', async () => {
-    await files.renameFolder('areas/1', '2')
-    expect(await files.listFolder('areas')).toEqual(['2'])
-    expect(await files.readText('areas/2/name.txt')).toBe('Köln')
+  test('a moved folder keeps its files', async () => {
+    await files.moveFolder('areas/1', 'areas/old')
+    expect(await files.listFolder('areas')).toEqual(['old'])
+    expect(await files.readText('areas/old/1/name.txt')).toBe('Köln')
   })
 
   test('a folder can be removed twice', async () => {

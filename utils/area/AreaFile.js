@@ -1,5 +1,6 @@
 // The one reader of area files, for the app and for `npm run data:area`.
 
+import { bboxOf } from '../geo/Bbox'
 import { runInSlices } from '../jobs/Slices'
 import { stage } from '../jobs/Steps'
 import { buildingCastersOf } from './Buildings'
@@ -10,6 +11,8 @@ import { AreaFileRefusal } from './Refusal'
 export const BYTES_PER_MB = 1e6
 export const MAX_FILE_MB = 30
 
+// Fewer may have been picked one by one, and then the ground between them has no edge.
+const MIN_EXTRACT_BUILDINGS = 100
 const REFUSED_NAMES = { pbf: /\.pbf$/i, archive: /\.(zip|gz|bz2|xz|7z|kmz)$/i }
 const OSM_CREDIT = '© OpenStreetMap contributors'
 const OVERTURE_CREDIT = '© OpenStreetMap contributors, Overture Maps Foundation'
@@ -27,9 +30,15 @@ function creditFor(features) {
   return features.some(({ id }) => id) ? OSM_CREDIT : null
 }
 
+/** The ground that an extract was cut from. Beyond it, buildings are missing rather than absent. */
+function cutExtentOf(outlines) {
+  if (outlines.length < MIN_EXTRACT_BUILDINGS) return undefined
+  return bboxOf(outlines.map(({ middle }) => [middle.lon, middle.lat]))
+}
+
 /** `readAreaFile` as a generator that yields its progress. */
 export function* readAreaInSteps(text) {
-  const features = yield* stage(0, 0.5, featuresIn(text))
+  const { features, statedBbox } = yield* stage(0, 0.5, featuresIn(text))
   const inventory = yield* stage(0.5, 0.85, inventoryOf(features))
   const { outlines, parts, trees, names, buildingCount, skipped } = inventory
   const buildings = yield* stage(0.85, 1, buildingCastersOf(outlines, parts))
@@ -38,16 +47,24 @@ export function* readAreaInSteps(text) {
     throw new AreaFileRefusal(inventory.hasProjectedShapes ? 'projected' : 'nothingCasts')
   }
   const { addresses, spots } = names
-  const credit = creditFor(features)
-  return { casters, addresses, spots, buildingCount, treeCount: trees.length, skipped, credit }
+  return {
+    casters,
+    addresses,
+    spots,
+    buildingCount,
+    treeCount: trees.length,
+    skipped,
+    credit: creditFor(features),
+    surveyedBbox: statedBbox ?? cutExtentOf(outlines),
+  }
 }
 
 /**
  * Reads OSM XML, Overpass JSON or GeoJSON without holding up the screen.
  * @param {string} text
  * @param {object} [options] `onProgress` (0 to 1) and `signal`, as for `runInSlices`
- * @returns a promise of `{casters, addresses, spots, buildingCount, treeCount, skipped, credit}`,
- * which rejects with an AreaFileRefusal when the file is of no use
+ * @returns a promise of `{casters, addresses, spots, buildingCount, treeCount, skipped, credit,
+ * surveyedBbox}`, which rejects with an AreaFileRefusal when the file is of no use
  */
 export function readAreaFile(text, options) {
   return runInSlices(readAreaInSteps(text), options)

@@ -136,6 +136,33 @@ describe('GeoJSON', () => {
   })
 })
 
+describe('the surveyed ground', () => {
+  const BOUNDS = '<bounds minlat="45.7" minlon="4.8" maxlat="45.8" maxlon="4.9"/>'
+  const xml = fixture('block.osm')
+  const surveyedIn = async (text) => (await readAreaFile(text)).surveyedBbox
+
+  test('is what the file states', async () => {
+    const surveyed = await surveyedIn(xml.replace('<node', `${BOUNDS}<node`))
+    expect(surveyed).toEqual({ west: 4.8, south: 45.7, east: 4.9, north: 45.8 })
+  })
+
+  test('is not the bounds of one way', async () => {
+    expect(await surveyedIn(xml.replace('<nd', `${BOUNDS}<nd`))).toBeUndefined()
+  })
+
+  test('ends at the middles of an extract’s outermost buildings', async () => {
+    const surveyed = await surveyedIn(townAsOsmXml({ buildingCount: 100 }))
+    expect(surveyed).toMatchObject({
+      west: expect.closeTo(4.84, 6),
+      south: expect.closeTo(45.76, 6),
+    })
+  })
+
+  test('has no edge round a few buildings', async () => {
+    expect(await surveyedIn(xml)).toBeUndefined()
+  })
+})
+
 describe('refusals', () => {
   function buildingAt(x, y) {
     const ring = [

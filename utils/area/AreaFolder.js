@@ -21,6 +21,7 @@ const recordSchema = v.object({
     name: v.string(),
     center: v.object({ lat: v.number(), lon: v.number() }),
     bbox,
+    surveyedBbox: v.optional(bbox),
     buildingCount: count,
     treeCount: count,
     estimatedShare: v.number(),
@@ -65,7 +66,7 @@ const cornersOf = ({ bbox: { west, south, east, north } }) => [
  * @returns `{record, files: [{name, text}]}`, the record's own file included
  */
 export function* layOutArea(content, details) {
-  const { casters, buildingCount, treeCount, credit } = content
+  const { casters, buildingCount, treeCount, credit, surveyedBbox } = content
   const tiles = yield* stage(0, 0.5, cutIntoTiles(casters))
   const center = yield* stage(0.5, 0.55, findOpenSpot(tiles))
   const tileRows = tiles.map(({ rows }) => rows)
@@ -79,6 +80,7 @@ export function* layOutArea(content, details) {
       id: checksumOf(files.map(({ checksum }) => checksum).join()),
       center,
       bbox: bboxOf(tiles.flatMap(cornersOf)),
+      surveyedBbox,
       buildingCount,
       treeCount,
       estimatedShare: estimated.length / casters.length,

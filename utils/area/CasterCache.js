@@ -24,17 +24,23 @@ const EDGE_MARGIN_M = 1000
 /** A row is named after its content, so answers that share casters share rows. */
 function* rowsOf(casters) {
   const rows = new Map()
-  for (const tile of yield* cutIntoTiles(casters)) {
-    const text = JSON.stringify(tile.rows)
-    rows.set(ROW_PREFIX + checksumOf(text), text)
-    yield
+  for (const surveyedBbox of new Set(casters.map((caster) => caster.surveyedBbox))) {
+    const surveyed = casters.filter((caster) => caster.surveyedBbox === surveyedBbox)
+    for (const tile of yield* cutIntoTiles(surveyed)) {
+      const text = JSON.stringify({ tile: tile.rows, surveyedBbox })
+      rows.set(ROW_PREFIX + checksumOf(text), text)
+      yield
+    }
   }
   return rows
 }
 
 function* castersOf(rowTexts) {
   const casters = []
-  for (const text of rowTexts) casters.push(...(yield* decodeTile(JSON.parse(text))))
+  for (const text of rowTexts) {
+    const { tile, surveyedBbox } = JSON.parse(text)
+    casters.push(...(yield* decodeTile(tile, surveyedBbox)))
+  }
   return casters
 }
 

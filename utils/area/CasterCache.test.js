@@ -30,6 +30,13 @@ test('an answer is there after a relaunch', async () => {
   expect(recalled.map(({ id }) => id)).toEqual(townAt(1).map(({ id }) => id))
 })
 
+test('each caster keeps its surveyed ground', async () => {
+  const [first, second] = townAt(1)
+  await cache.remember(boxAt(1), [{ ...first, surveyedBbox: boxAt(1) }, second])
+  const recalled = await cache.recall(boxAt(1))
+  expect(recalled.map(({ surveyedBbox }) => surveyedBbox)).toEqual([boxAt(1), undefined])
+})
+
 test('another town has no answer', async () => {
   await cache.remember(boxAt(1), townAt(1))
   expect(await cache.recall(boxAt(2))).toBeNull()

@@ -48,7 +48,10 @@ function reasonToRefuse(head) {
   return isArchive ? 'archive' : 'unknownFormat'
 }
 
-/** The `{id, tags, geometry}` features in OSM XML, Overpass JSON or GeoJSON. */
+/**
+ * Reads OSM XML, Overpass JSON or GeoJSON.
+ * @returns `{features: [{id, tags, geometry}], statedBbox}`, the box where the file states its bounds
+ */
 export function* featuresIn(fileText) {
   // This also takes off a byte-order mark.
   const text = fileText.trim()

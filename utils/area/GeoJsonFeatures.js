@@ -13,7 +13,7 @@ function featureOf(feature) {
   return { id, tags, geometry: feature?.geometry ?? null }
 }
 
-/** GeoJSON features as `{id, tags, geometry}`. Only those from OpenStreetMap have an id. */
-export function geoJsonFeaturesOf(features) {
-  return mapInSteps(features, featureOf)
+/** Gives `{features}`, each `{id, tags, geometry}`. Only those from OpenStreetMap have an id. */
+export function* geoJsonFeaturesOf(features) {
+  return { features: yield* mapInSteps(features, featureOf) }
 }

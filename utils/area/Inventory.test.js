@@ -5,7 +5,8 @@ import { runToEnd } from '../jobs/Slices'
 import { featuresIn } from './Formats'
 import { inventoryOf } from './Inventory'
 
-const sort = (...features) => runToEnd(inventoryOf(runToEnd(featuresIn(geoJsonOf(features)))))
+const sort = (...features) =>
+  runToEnd(inventoryOf(runToEnd(featuresIn(geoJsonOf(features))).features))
 
 function crownWidthOf({ footprint }) {
   const [lon, lat] = footprint[0][0]

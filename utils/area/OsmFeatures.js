@@ -2,7 +2,9 @@
 // null where the file holds only a piece of the outline.
 
 import osm2geojson from 'osm2geojson-lite'
+import { bboxOf } from '../geo/Bbox'
 import { forEachInSteps, stage } from '../jobs/Steps'
+import { isOnGlobe } from './Geometry'
 import { isOfUse } from './Kinds'
 import { AreaFileRefusal } from './Refusal'
 import { tagsOf } from './Tags'
@@ -51,8 +53,17 @@ function geometryOf(element, index) {
   return type === 'relation' ? multipolygonGeometry(element, index) : wayGeometry(element, index)
 }
 
-/** The features of an Overpass JSON document that an area has a use for. */
-export function* osmFeaturesOf({ elements, remark }) {
+/** An editor's file has one set of bounds for each download. */
+function statedBboxOf(bounds) {
+  const corners = [bounds ?? []].flat().flatMap(({ minlon, minlat, maxlon, maxlat }) => [
+    [Number(minlon), Number(minlat)],
+    [Number(maxlon), Number(maxlat)],
+  ])
+  return corners.length > 0 && corners.every(isOnGlobe) ? bboxOf(corners) : undefined
+}
+
+/** An Overpass JSON document's `{features, statedBbox}`: only features that an area has a use for. */
+export function* osmFeaturesOf({ elements, bounds, remark }) {
   // Overpass ends a query that ran out of time or memory with a well-formed, partial answer.
   if (/runtime error/.test(remark)) throw new AreaFileRefusal('damaged')
 
@@ -75,5 +86,5 @@ export function* osmFeaturesOf({ elements, remark }) {
     features.push({ id, tags, geometry: geometryOf(element, index) })
   }
   yield* stage(0.3, 1, forEachInSteps([...tagged], convert))
-  return features
+  return { features, statedBbox: statedBboxOf(bounds) }
 }

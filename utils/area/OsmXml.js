@@ -3,9 +3,9 @@ import { AreaFileRefusal } from './Refusal'
 
 const CHARACTERS_PER_STEP = 8192
 
-/** Reads OSM XML into the shape of Overpass JSON, `{elements, remark}`. */
+/** Reads OSM XML into the shape of Overpass JSON, `{elements, bounds, remark}`. */
 export function* parseOsmXml(text) {
-  const document = { elements: [], remark: '' }
+  const document = { elements: [], bounds: [], remark: '' }
   const parser = new SaxesParser({ position: false })
   let element = {}
   // The way, or the relation's member, that the next <nd> belongs to.
@@ -38,6 +38,10 @@ export function* parseOsmXml(text) {
         break
       case 'nd':
         addCorner(line, attributes)
+        break
+      case 'bounds':
+        // Later ones are those of single ways.
+        if (document.elements.length === 0) document.bounds.push(attributes)
         break
       case 'remark':
         parser.on('text', readRemark)

@@ -44,13 +44,14 @@ function encodeCaster({ id, footprint, heightM, source, heightFrom }) {
   return facts.concat(footprint.map(encodeRing))
 }
 
-function decodeCaster([id, heightCm, source, heightFrom, ...rings]) {
+function decodeCaster([id, heightCm, source, heightFrom, ...rings], surveyedBbox) {
   return {
     id,
     footprint: rings.map(decodeRing),
     heightM: heightCm / CM_PER_METRE,
     source: SOURCES[source],
     heightFrom: HEIGHT_ORIGINS[heightFrom],
+    surveyedBbox,
   }
 }
 
@@ -90,7 +91,7 @@ export function* cutIntoTiles(casters) {
   return firstTiles.concat(yield* stage(firstShare, 1, cutIntoTiles(second)))
 }
 
-/** A generator that gives a tile's casters. */
-export function decodeTile(rows) {
-  return mapInSteps(rows, decodeCaster)
+/** A generator that gives a tile's casters, which share their area's `surveyedBbox`, if any. */
+export function decodeTile(rows, surveyedBbox) {
+  return mapInSteps(rows, (row) => decodeCaster(row, surveyedBbox))
 }
