@@ -68,7 +68,7 @@ export function DrawingProvider({ children }) {
   function addCorner(point) {
     const cornerFault = faultOfNewCorner(vertices, point, SAME_SPOT_PT * metresPerPoint)
     if (cornerFault) showFault(cornerFault)
-    else copy.changeOutline((corners) => [...corners, point])
+    else copy.reshape([...vertices, point])
   }
 
   async function save({ label }) {
@@ -80,7 +80,6 @@ export function DrawingProvider({ children }) {
   const value = {
     id,
     vertices,
-    heightM,
     control: copy.form.control,
     canUndo: copy.canUndo,
     undo: copy.undo,
@@ -90,7 +89,7 @@ export function DrawingProvider({ children }) {
     start,
     edit: leaveFor,
     addCorner,
-    reshape: (corners) => copy.changeOutline(() => corners),
+    reshape: copy.reshape,
     submit: copy.form.handleSubmit(save),
     cancel: () => leaveFor(null),
     isAskingToDiscard: leaving !== null,
@@ -101,8 +100,8 @@ export function DrawingProvider({ children }) {
 }
 
 /**
- * The Draw tool. `vertices` and `heightM` are as drawn and typed so far, and `draft` is the same
- * as a Structure, or null while it can't cast. `start()`, `edit(structure)` and `cancel()` first
+ * The Draw tool. `vertices` are the corners so far, `fault` is what is wrong with them, and `draft`
+ * is the Structure, or null while it can't cast. `start()`, `edit(structure)` and `cancel()` first
  * ask about unsaved changes, which `keep()` or `discard()` answers.
  */
 export const useDrawing = () => useContext(DrawingContext)

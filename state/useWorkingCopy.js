@@ -30,7 +30,7 @@ export function useWorkingCopy(units) {
     canUndo,
     hasChanges: canUndo || isDirty,
     open,
-    changeOutline: (change) => setOutlines((earlier) => [...earlier, change(earlier.at(-1))]),
+    reshape: (vertices) => setOutlines((earlier) => [...earlier, vertices]),
     undo: () => setOutlines((earlier) => (earlier.length > 1 ? earlier.slice(0, -1) : earlier)),
   }
 }

@@ -1,4 +1,6 @@
-import { screen } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
+import { State } from 'react-native-gesture-handler'
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 import { BERLIN } from '../dev/location.fake'
 import { readBadge } from './support/badge'
 import { boxCaster, boxCorners, polygonCaster, treeCaster } from './support/casters'
@@ -24,6 +26,13 @@ const openAsPro = (options) =>
   renderApp({ owns: 'lifetime', now: SOLAR_NOON, casters: [], ...options })
 const savedIn = async ({ storage }) => (await readStored(storage, 'structures')) ?? []
 const cornerCount = () => screen.queryAllByLabelText(/^Corner \d+$/).length
+
+/** Taps the 44-point target around the first corner, which takes the touch in place of the map. */
+async function tapFirstHandle(position) {
+  const events = [State.BEGAN, State.ACTIVE, State.END].map((state) => ({ ...position, state }))
+  act(() => fireGestureHandler(getByGestureTestId('Corner 1 tap'), events))
+  await settle()
+}
 
 describe('erasing', () => {
   // Keeps the centre covered by data once the building is gone.
@@ -185,9 +194,17 @@ describe('the outline', () => {
 
   test('gets no second corner from a repeated tap', async () => {
     await openAsPro()
-    await drawOutline([...SITE_CORNERS, SITE_CORNERS[0]], '10')
+    await drawOutline(SITE_CORNERS, '10')
+    await tapFirstHandle({ x: 24, y: 19 })
     expect(screen.getByText(/^There is already a corner here/)).toBeOnTheScreen()
     expect(cornerCount()).toBe(4)
+  })
+
+  test('gets a corner from a tap close beside another', async () => {
+    await openAsPro()
+    await drawOutline(SITE_CORNERS, '10')
+    await tapFirstHandle({ x: 8, y: 22 })
+    expect(cornerCount()).toBe(5)
   })
 
   test('gets no 51st corner', async () => {

@@ -36,7 +36,7 @@ export default function DrawOverlay() {
   return (
     <>
       {erased && <ErasePreview {...erased} />}
-      <GroundCanvas testID='outline-canvas' origin={drawing.vertices[0]}>
+      <GroundCanvas origin={drawing.vertices[0]}>
         <OutlineLines
           corners={vertices.map(createLocalFrame(drawing.vertices[0]).toLocal)}
           isWrong={faultOfOutline(vertices) === 'crossesItself'}
