@@ -7,10 +7,9 @@ import { MAX_SHADOW_M, shadowLengthM } from './ShadowRule'
 /** A test of whether a box with a height, slid along its shadow, ever touches the view. */
 function createReachTest(view, shadow) {
   const { minX, minY, maxX, maxY } = view
-  const { x: alongX, y: alongY } = shadow
-  // Dividing by an exact 0 gives ±Infinity, which compares correctly below.
-  const perX = 1 / alongX
-  const perY = 1 / alongY
+  // Metres slid for each metre east, and north. Along an axis one is ±Infinity, which works too.
+  const perX = 1 / shadow.x
+  const perY = 1 / shadow.y
 
   return (box) => {
     // How far the box slides before it meets the view, and before it has passed it, on each axis.
@@ -21,17 +20,23 @@ function createReachTest(view, shadow) {
     const passesX = (perX > 0 ? maxX - box.minX : minX - box.maxX) * perX
     if (passesX < 0 || passesX < meetsY) return false
     const lengthM = shadowLengthM(box.heightM, shadow)
-    return !(meetsX > lengthM || meetsY > lengthM)
+    return meetsX <= lengthM && meetsY <= lengthM
   }
 }
 
-/** The groups within 2 km, in order of the shadow ratio at which each first reaches the view. */
+/**
+ * The groups within 2 km, each with its prisms `outside` the view, in order of the shadow ratio at
+ * which they first reach it.
+ */
 function rankByReach(groups, view) {
+  const isOutside = (prism) => !boundsOverlap(prism, view)
   const ranked = []
-  groups.forEach((group) => {
+  for (const group of groups) {
     const gapM = gapBetweenM(group, view)
-    if (gapM <= MAX_SHADOW_M) ranked.push({ group, firstRatio: gapM / group.heightM })
-  })
+    if (gapM > MAX_SHADOW_M) continue
+    const outside = gapM > 0 ? group.prisms : group.prisms.filter(isOutside)
+    if (outside.length > 0) ranked.push({ group, outside, firstRatio: gapM / group.heightM })
+  }
   return ranked.sort((a, b) => a.firstRatio - b.firstRatio)
 }
 
@@ -45,11 +50,7 @@ export function createCuller(scene, view, { minSizeM = 0 } = {}) {
   const isLargeEnough = ({ heightM, minX, minY, maxX, maxY }) =>
     heightM >= minSizeM || maxX - minX >= minSizeM || maxY - minY >= minSizeM
   const inView = prismsIn(scene.groups, view).filter(isLargeEnough)
-  const ranked = rankByReach(scene.groups, view).map(({ group, firstRatio }) => ({
-    group,
-    firstRatio,
-    outside: firstRatio > 0 ? group.prisms : group.prisms.filter((p) => !boundsOverlap(p, view)),
-  }))
+  const ranked = rankByReach(scene.groups, view)
 
   return (shadow) => {
     const reachesView = createReachTest(view, shadow)

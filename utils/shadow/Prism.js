@@ -3,13 +3,17 @@ import { boundsOfRing } from './Bounds'
 
 /** GeoJSON positions as a flat ring in local metres, without the repeated closing corner. */
 function projectRing(positions, frame) {
-  const ring = []
-  positions.forEach((position) => {
-    const { x, y } = frame.toLocal({ lon: position[0], lat: position[1] })
-    ring.push(x, y)
-  })
-  const isClosed = ring[0] === ring[ring.length - 2] && ring[1] === ring[ring.length - 1]
-  return isClosed ? ring.slice(0, -2) : ring
+  const first = positions[0]
+  const last = positions[positions.length - 1]
+  const isClosed = first[0] === last[0] && first[1] === last[1]
+  const cornerCount = isClosed ? positions.length - 1 : positions.length
+  const ring = new Array(2 * cornerCount)
+  for (let corner = 0; corner < cornerCount; corner++) {
+    const { x, y } = frame.toLocal({ lon: positions[corner][0], lat: positions[corner][1] })
+    ring[2 * corner] = x
+    ring[2 * corner + 1] = y
+  }
+  return ring
 }
 
 function reverseRing(ring) {

@@ -7,8 +7,10 @@ import { isSunUp, shadowLengthM, shadowOf } from './ShadowRule'
 /**
  * A run of shaded walls zigzags foot, tip, foot, tip. Its first and last points come twice, so the
  * triangles that join it to the runs before and after have no area.
+ * @returns the strip's new count of points
  */
-function appendRing(strip, ring, reachX, reachY) {
+function appendRing(strip, countBefore, ring, reachX, reachY) {
+  let count = countBefore
   let fromX = ring[ring.length - 2]
   let fromY = ring[ring.length - 1]
   let lastTip = null
@@ -19,18 +21,22 @@ function appendRing(strip, ring, reachX, reachY) {
     if (facesAway) {
       if (!lastTip) {
         const firstFoot = { x: fromX, y: fromY }
-        strip.push(firstFoot, firstFoot, { x: fromX + reachX, y: fromY + reachY })
+        strip[count++] = firstFoot
+        strip[count++] = firstFoot
+        strip[count++] = { x: fromX + reachX, y: fromY + reachY }
       }
       lastTip = { x: toX + reachX, y: toY + reachY }
-      strip.push({ x: toX, y: toY }, lastTip)
+      strip[count++] = { x: toX, y: toY }
+      strip[count++] = lastTip
     } else if (lastTip) {
-      strip.push(lastTip)
+      strip[count++] = lastTip
       lastTip = null
     }
     fromX = toX
     fromY = toY
   }
-  if (lastTip) strip.push(lastTip)
+  if (lastTip) strip[count++] = lastTip
+  return count
 }
 
 /**
@@ -39,15 +45,22 @@ function appendRing(strip, ring, reachX, reachY) {
  */
 export function createShadowStrip(scene, view, options) {
   const prismsThatShade = createCuller(scene, view, options)
+  let lastCount = 0
 
   return (sun) => {
     if (!isSunUp(sun)) return []
     const shadow = shadowOf(sun)
-    const strip = []
+    // On Hermes, filling an array of about the right size is much quicker than pushing onto one.
+    const strip = new Array(lastCount)
+    let count = 0
     for (const { heightM, rings } of prismsThatShade(shadow)) {
       const lengthM = shadowLengthM(heightM, shadow)
-      for (const ring of rings) appendRing(strip, ring, shadow.x * lengthM, shadow.y * lengthM)
+      for (const ring of rings) {
+        count = appendRing(strip, count, ring, shadow.x * lengthM, shadow.y * lengthM)
+      }
     }
+    strip.length = count
+    lastCount = count
     return strip
   }
 }
