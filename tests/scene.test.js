@@ -1,0 +1,78 @@
+import { QueryClientProvider } from '@tanstack/react-query'
+import { screen } from '@testing-library/react-native'
+import { createFakeCasterSource } from '../dev/casterSource.fake'
+import { readBadge } from './support/badge'
+import { boxCaster } from './support/casters'
+import { MAP_CENTER, panMap, pinchMap } from './support/gestures'
+import { readOverlay } from './support/pixels'
+import { press, renderApp } from './support/renderApp'
+
+const PARIS = { lat: 48.8566, lon: 2.3522 }
+// The sun is due south and 17.7° high, so a shadow is 3.1 times as long as its caster is tall.
+const MIDWINTER_NOON = '2027-12-21T12:49:00+01:00'
+const FAR_MAST = boxCaster({ center: PARIS, northM: -1950, widthM: 60, heightM: 700 })
+const SHED = boxCaster({ center: PARIS, eastM: 50, heightM: 3 })
+// At street zoom this takes the centre 1,020 m north, into another scene.
+const PAN_TO_NEXT_SCENE = { y: 1300 }
+
+async function renderParis(casters) {
+  const casterSource = createFakeCasterSource(casters)
+  await renderApp({ at: PARIS, now: MIDWINTER_NOON, casterSource })
+  return casterSource
+}
+
+const neverAnswer = (source) => jest.spyOn(source, 'load').mockReturnValue(new Promise(() => {}))
+
+test.each([
+  ['all the way in', 16],
+  ['out to a district', 1 / 4],
+  ['out to a region', 1 / 256],
+])('a mast 1.95 km away shades the centre when zoomed %s', async (_, scale) => {
+  await renderParis([FAR_MAST, SHED])
+  await pinchMap(scale)
+  expect(readBadge().light).toBe('In shade')
+})
+
+test('a mast behind a tilted camera shades the centre', async () => {
+  const viewState = { centerLat: PARIS.lat, centerLon: PARIS.lon, zoom: 19, mode: '3d', tilt: 50 }
+  await renderApp({ now: MIDWINTER_NOON, casters: [FAR_MAST, SHED], stored: { viewState } })
+  expect(readBadge().light).toBe('In shade')
+})
+
+test('the last place does not answer for one that is still loading', async () => {
+  const shedThere = boxCaster({ center: PARIS, eastM: 50, northM: 1020, heightM: 3 })
+  neverAnswer(await renderParis([SHED, shedThere]))
+  await panMap(PAN_TO_NEXT_SCENE)
+  expect(readBadge().light).toBe('Sun up')
+})
+
+test('shadows stay on the map while the next place loads', async () => {
+  const wall = boxCaster({ center: PARIS, northM: 900, widthM: 100, heightM: 100 })
+  neverAnswer(await renderParis([wall]))
+  await panMap(PAN_TO_NEXT_SCENE)
+  expect(readOverlay()(MAP_CENTER)).toBe('shadow')
+})
+
+test('a short pan loads nothing', async () => {
+  const load = jest.spyOn(await renderParis([SHED]), 'load')
+  await panMap({ x: 100, y: 100 })
+  expect(load).not.toHaveBeenCalled()
+})
+
+test('a failed load never reads as sunshine, and can be tried again', async () => {
+  const casterSource = createFakeCasterSource([SHED])
+  casterSource.setBehaviour('refuse')
+  await renderApp({ at: PARIS, now: MIDWINTER_NOON, casterSource })
+  expect(readBadge().light).toBe('Sun up')
+  casterSource.setBehaviour('answer')
+  await press(/Try again/)
+  expect(readBadge().light).toBe('In sun')
+})
+
+test('only the present scene and its casters stay in memory after long pans', async () => {
+  await renderParis([SHED])
+  for (let pan = 0; pan < 4; pan++) await panMap(PAN_TO_NEXT_SCENE)
+  const { client } = screen.UNSAFE_getByType(QueryClientProvider).props
+  const countKept = (name) => client.getQueriesData({ queryKey: [name] }).length
+  expect(['scene', 'casters'].map(countKept)).toEqual([1, 1])
+})
