@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native'
 import { createFakeCasterSource } from '../dev/casterSource.fake'
 import { readBadge } from './support/badge'
 import { TOWER } from './support/drawing'
-import { renderTown, ROOF, runPreview, tapGround } from './support/heat'
+import { queryHeatMap, renderTown, ROOF, runPreview, tapGround } from './support/heat'
 import { blockToTheSouth, houseOverTheSpot, LOW_BLOCK } from './support/parisBalcony'
 import { press, renderApp } from './support/renderApp'
 import { getTotal, markAt, openReport, renderParis } from './support/report'
@@ -131,4 +131,13 @@ test('a tapped heat figure opens the report of its own point', async () => {
   expect(screen.getByRole('radio', { name: 'Roof' })).toBeChecked()
   await press('Close')
   expect(readBadge().light).toBe('In sun · roof')
+})
+
+test('the heat map gives way to the report, and comes back after it', async () => {
+  await renderTown()
+  await runPreview()
+  await openReport()
+  expect(queryHeatMap()).toBeNull()
+  await press('Close')
+  expect(queryHeatMap()).not.toBeNull()
 })

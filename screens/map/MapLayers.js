@@ -18,8 +18,8 @@ export default function MapLayers() {
   const heatMap = useHeatMap()
   const { openSheet } = useSheet()
   const isReportOpen = useIsReportOpen()
-  // A drawing is judged by its shadow, which a heat map would hide.
-  const showsHeat = heatMap.isShowing && !drawing.isDrawing
+  // A heat map would hide a drawing's shadow, and drown the report's highlight.
+  const showsHeat = heatMap.isShowing && !drawing.isDrawing && !isReportOpen
 
   function handleTap(point) {
     if (drawing.isDrawing) drawing.addCorner(point)

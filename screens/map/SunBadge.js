@@ -10,11 +10,6 @@ import { levelOf } from '../../utils/spot/Floors'
 import { lightWithoutData } from '../../utils/spot/Spot'
 import { nextChangeAfter } from '../../utils/spot/SpotDay'
 
-function wordElevation(elevationDeg) {
-  const wholeDeg = Math.round(elevationDeg)
-  return `${wholeDeg < 0 ? '−' : ''}${Math.abs(wholeDeg)}°`
-}
-
 /** The light on the map's centre at the viewed time. A tap opens that spot's report. */
 export default function SunBadge() {
   const { t } = useTranslation('spot')
@@ -36,7 +31,7 @@ export default function SunBadge() {
       title={t(`lightOn.${level}`, { light: t(`light.${state}`), height })}
       next={next && t(`next.${next.kind}`, { time: nextTime })}
       bearing={`${wrapBearing(Math.round(sun.azimuthDeg))}° ${format.compass(sun.azimuthDeg)}`}
-      elevation={wordElevation(sun.elevationDeg)}
+      elevation={format.elevation(sun.elevationDeg)}
       onPress={() => openSheet('report', { point })}
     />
   )
