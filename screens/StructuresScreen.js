@@ -1,36 +1,20 @@
 import { FlashList } from '@shopify/flash-list'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import Button from '../components/controls/Button'
 import DiscButton from '../components/controls/DiscButton'
 import EmptyState from '../components/controls/EmptyState'
 import Page from '../components/controls/Page'
-import Typography from '../components/controls/Typography'
 import { useDrawing } from '../state/useDrawing'
 import { useEntitlement } from '../state/useEntitlement'
 import { useGate } from '../state/useGate'
-import { useSheet } from '../state/useSheet'
 import { useStructures } from '../state/useStructures'
 import StructureItem from './draw/StructureItem'
+import UpgradeNotice from './upgrade/UpgradeNotice'
 
 // Lets the last card scroll clear of the undo notice.
 const LIST_PADDING = { paddingBottom: 80 }
 
 const renderItem = ({ item }) => <StructureItem structure={item} />
-
-function LockedNotice() {
-  const { t } = useTranslation('draw')
-  const { openSheet } = useSheet()
-  return (
-    <View className='mx-3 mt-3 gap-3 rounded-2xl bg-sunTint p-4'>
-      <Typography>{t('list.locked')}</Typography>
-      <Button
-        label={t('upgrade:plan.upgrade')}
-        onPress={() => openSheet('upgrade', { feature: 'structures' })}
-      />
-    </View>
-  )
-}
 
 /** The user's drawings, erasers and height corrections. */
 export default function StructuresScreen({ navigation }) {
@@ -68,7 +52,9 @@ export default function StructuresScreen({ navigation }) {
           data={structures}
           keyExtractor={(structure) => structure.id}
           renderItem={renderItem}
-          ListHeaderComponent={isLocked ? LockedNotice : null}
+          ListHeaderComponent={
+            isLocked ? <UpgradeNotice feature='structures' message={t('list.locked')} /> : null
+          }
           contentContainerStyle={LIST_PADDING}
           // Otherwise undoing the first card's deletion would put it back above the visible part.
           maintainVisibleContentPosition={{ disabled: true }}
