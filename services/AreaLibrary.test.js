@@ -2,6 +2,7 @@ import { createFakeFiles } from '../dev/files.fake'
 import FORMAT_1_FILES from '../tests/fixtures/format-1/area-files.json'
 import { TOWN_CENTER, townAsGeoJson } from '../tests/support/areaFiles'
 import { readAreaFile } from '../utils/area/AreaFile'
+import { bboxContains } from '../utils/geo/Bbox'
 import { bboxAround } from '../utils/geo/Distance'
 import { coverageAt } from '../utils/shadow/Coverage'
 import { buildScene } from '../utils/shadow/Scene'
@@ -84,6 +85,13 @@ describe('added areas', () => {
   test('the centre is on open, covered ground', async () => {
     const { center } = await addTown('Town')
     expect(await groundAt(center)).toEqual({ surface: 'ground', coverage: 'data' })
+  })
+
+  test('the centre is within the bounds that the file states', async () => {
+    const content = await readAreaFile(townAsGeoJson({ buildingCount: 9 }))
+    const surveyedBbox = bboxAround(TOWN_CENTER, 20)
+    const { center } = await library.add({ ...content, surveyedBbox }, { name: 'Town' })
+    expect(bboxContains(surveyedBbox, center)).toBe(true)
   })
 
   test('every address comes back, across pages', async () => {

@@ -68,7 +68,7 @@ const cornersOf = ({ bbox: { west, south, east, north } }) => [
 export function* layOutArea(content, details) {
   const { casters, buildingCount, treeCount, credit, surveyedBbox } = content
   const tiles = yield* stage(0, 0.5, cutIntoTiles(casters))
-  const center = yield* stage(0.5, 0.55, findOpenSpot(tiles))
+  const center = yield* stage(0.5, 0.55, findOpenSpot(tiles, surveyedBbox))
   const tileRows = tiles.map(({ rows }) => rows)
   const tileFiles = yield* stage(0.55, 0.85, toFiles('tile', tileRows))
   const nameFiles = yield* stage(0.85, 1, toFiles('names', pagesOfNames(content)))

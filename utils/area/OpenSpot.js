@@ -1,4 +1,4 @@
-import { middleOf } from '../geo/Bbox'
+import { bboxContains, middleOf } from '../geo/Bbox'
 import { distanceBetweenM } from '../geo/Distance'
 import { buildScene } from '../shadow/Scene'
 import { surfaceAt } from '../shadow/Surface'
@@ -32,12 +32,17 @@ function cornerOf({ footprint }) {
   return { lat, lon }
 }
 
-/** A point on open ground in the heart of an area, for the map to fly to. */
-export function* findOpenSpot(tiles) {
+/** A point on open, surveyed ground in the heart of an area, for the map to fly to. */
+export function* findOpenSpot(tiles, surveyedBbox) {
   const casters = yield* decodeTile(mostCentral(tiles, ({ bbox }) => middleOf(bbox)).rows)
   const start = cornerOf(mostCentral(casters, cornerOf))
   const scene = buildScene(casters, start)
-  const isGround = (x, y) => surfaceAt(scene, scene.frame.toLatLon({ x, y })).kind === 'ground'
+
+  function isGround(x, y) {
+    const point = scene.frame.toLatLon({ x, y })
+    if (surveyedBbox && !bboxContains(surveyedBbox, point)) return false
+    return surfaceAt(scene, point).kind === 'ground'
+  }
 
   for (let candidate = 0; candidate < CANDIDATE_COUNT; candidate++) {
     const radiusM = CANDIDATE_SPACING_M * Math.sqrt(candidate)
