@@ -7,8 +7,9 @@ export const VIEW_MODES = ['2d', '3d', 'satellite']
 
 // Europe and Africa, which has most of the bundled areas in sight.
 const WORLD_VIEW = { lat: 35, lon: 12, zoom: MIN_ZOOM + 1 }
-const TILT_3D_DEG = 50
-// Farther out a street is a few points wide, and a view holds too many buildings to draw in a frame.
+// A steeper view holds many more buildings, and each of them is redrawn in every frame of a pan.
+const TILT_3D_DEG = 45
+// Farther out a street is a few points wide, and there are too many buildings to draw in a frame.
 const WIDEST_SHADOW_METRES_PER_POINT = 3.5
 
 /** The tilt with which a mode opens. */
