@@ -1,6 +1,6 @@
 // Every colour and type size of the app. Tailwind, Skia and SVG all read them from here.
 
-/** Interface colours. Each is also a Tailwind colour: `bg-card`, `text-muted`, `border-hairline`. */
+/** Interface colours. Each is also a Tailwind colour: `bg-card`, `text-muted`. */
 export const colors = {
   accent: '#10b981',
   accentTint: 'rgba(16,185,129,0.16)',
@@ -29,7 +29,6 @@ export const colors = {
   // Anything lighter is unreadable over a light map.
   floating: 'rgba(0,0,0,0.85)',
   backdrop: 'rgba(0,0,0,0.7)',
-  dashed: 'rgba(255,255,255,0.16)',
   hairline: 'rgba(255,255,255,0.12)',
   separator: 'rgba(255,255,255,0.08)',
 }

@@ -17,7 +17,7 @@ export function useLiveValue(valueAt) {
   return value
 }
 
-/** The ground to prepare an overlay for, or null when zoomed out. It renders as the view leaves it. */
+/** The ground to draw an overlay for, or null when zoomed out. Renders as the view leaves it. */
 export function useDrawnRegion(frame) {
   const rig = useCameraRig()
   const regionFor = useMemo(() => createRegionTracker(frame), [frame])

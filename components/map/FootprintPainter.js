@@ -10,8 +10,10 @@ function shapesOf(group, edgeWidthM) {
     const prisms = group.prisms.filter(({ caster }) => caster.source === source)
     const triangles = footprintTrianglesOf(prisms)
     if (triangles.length === 0) return []
+    // Outside the walls it would show as a bright line round the foot of a block in shade.
+    const outline = outlineStripOf(prisms, edgeWidthM, { isInside: true })
     const fill = Skia.MakeVertices(VertexMode.Triangles, triangles)
-    const edge = Skia.MakeVertices(VertexMode.TriangleStrip, outlineStripOf(prisms, edgeWidthM))
+    const edge = Skia.MakeVertices(VertexMode.TriangleStrip, outline)
     return { source, fill, edge }
   })
 }

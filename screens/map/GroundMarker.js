@@ -9,7 +9,7 @@ import { toScreen } from '../../utils/camera/Projection'
 const BOX_PT = 240
 const OUT_OF_SIGHT = { x: -BOX_PT, y: -BOX_PT }
 
-/** Keeps its child's middle, or with `anchor='bottom'` its foot, on a `{lat, lon}` of the ground. */
+/** Keeps its child's middle, or with `anchor='bottom'` its foot, on a `{lat, lon}`. */
 export default function GroundMarker({ point: { lat, lon }, anchor = 'center', children }) {
   const position = useLiveValue(
     useCallback(

@@ -85,8 +85,8 @@ function createMeshBuilder(sight, cornerCount) {
 
 /**
  * Make one for each scene and call it for each view.
- * @returns `(view) => {positions, swatches, indices}`, or null when nothing stands. Positions are in
- *   the scene's metres, and swatches are their places in the palette.
+ * @returns `(view) => {positions, swatches, indices}`, or null when nothing stands. Positions are
+ *   in the scene's metres, and swatches are their places in the palette.
  */
 export function createBlockMesher(scene) {
   const blocksByGroup = new Map()

@@ -44,29 +44,30 @@ export function outwardOf(from, to) {
   return { x: (to.y - from.y) / lengthM, y: (from.x - to.x) / lengthM }
 }
 
-/** A closed band that zigzags outside, inside. Its ends come twice, to part it from the next. */
-function appendBand(strip, corners, widthM) {
+/** A closed band that zigzags outer, inner. Its ends come twice, to part it from the next. */
+function appendBand(strip, corners, outerM, innerM) {
   const start = strip.length
   let before = outwardOf(corners[corners.length - 1], corners[0])
   for (let at = 0; at < corners.length; at++) {
     const { x, y } = corners[at]
     const after = outwardOf(corners[at], corners[(at + 1) % corners.length])
     const straightness = Math.max(SHARPEST_MITRE, 1 + before.x * after.x + before.y * after.y)
-    const reachX = ((before.x + after.x) / straightness) * (widthM / 2)
-    const reachY = ((before.y + after.y) / straightness) * (widthM / 2)
-    const outside = { x: x + reachX, y: y + reachY }
-    if (at === 0) strip.push(outside)
-    strip.push(outside, { x: x - reachX, y: y - reachY })
+    const mitreX = (before.x + after.x) / straightness
+    const mitreY = (before.y + after.y) / straightness
+    const outer = { x: x + mitreX * outerM, y: y + mitreY * outerM }
+    if (at === 0) strip.push(outer)
+    strip.push(outer, { x: x - mitreX * innerM, y: y - mitreY * innerM })
     before = after
   }
   strip.push(strip[start], strip[start + 2], strip[start + 2])
 }
 
-/** Lines `widthM` wide along all the prisms' walls, as one triangle strip. */
-export function outlineStripOf(prisms, widthM) {
+/** Lines `widthM` wide on all the prisms' walls, or just inside them, as one triangle strip. */
+export function outlineStripOf(prisms, widthM, { isInside = false } = {}) {
+  const outerM = isInside ? 0 : widthM / 2
   const strip = []
   for (const { rings } of prisms) {
-    for (const ring of rings) appendBand(strip, cornersOf(ring), widthM)
+    for (const ring of rings) appendBand(strip, cornersOf(ring), outerM, widthM - outerM)
   }
   return strip
 }

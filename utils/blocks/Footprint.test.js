@@ -25,3 +25,9 @@ test('outlines cover each wall once, and nothing between two buildings', () => {
   const { prisms } = buildScene([boxAt(0), boxAt(50)], BERLIN)
   expect(areaOf(outlineStripOf(prisms, 0.5), 1)).toBeCloseTo(2 * 60 * 0.5, 1)
 })
+
+test('an inside outline covers no ground', () => {
+  const { prisms } = buildScene([boxCaster({ center: BERLIN, widthM: 10 })], BERLIN)
+  const strip = outlineStripOf(prisms, 0.5, { isInside: true })
+  expect(Math.max(...strip.map(({ x }) => x))).toBeCloseTo(5)
+})

@@ -1,6 +1,6 @@
 // Blocks take their colours from a tiny texture, so the sun can move without any block changing.
 // It has a column for each way that a wall can face. Each kind of caster has four rows: a wall
-// blends from the first at its foot to the second at its top, and a roof from the third to the fourth.
+// blends from the first at its foot to the second at its top, and a roof across the other two.
 
 import { clamp } from '../camera/Mercator'
 import { toDegrees, toRadians, wrapBearing } from '../geo/Angles'

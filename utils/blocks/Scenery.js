@@ -6,12 +6,13 @@ export const CASTER_SOURCES = ['building', 'canopy', 'structure']
 
 // What is both lower and narrower than this casts no shadow that could be seen.
 const SMALLEST_CASTER_PT = 1.5
+const EDGE_WIDTH_PT = 0.75
 
 const NO_SCENERY = { groups: [], edgeWidthM: 0, shadowStripAt: () => [] }
 
-/** About one point, in steps of half a zoom level, so that outlines outlast a pan. */
+/** It changes in steps of half a zoom level, so that outlines outlast a pan. */
 function edgeWidthMAt(metresPerPoint) {
-  return 2 ** (Math.round(Math.log2(metresPerPoint) * 2) / 2)
+  return 2 ** (Math.round(Math.log2(EDGE_WIDTH_PT * metresPerPoint) * 2) / 2)
 }
 
 /**

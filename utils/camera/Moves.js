@@ -30,7 +30,7 @@ export function panBetween(view, from, to) {
   return changeAndCarry(view, {}, from, to)
 }
 
-/** Moves the map by `{x, y}` screen points, as they measure at the centre: it may go any distance. */
+/** Moves the map any distance, by `{x, y}` screen points as they measure at the centre. */
 export function slideBy({ camera, viewport }, { x, y }) {
   const aheadPt = y / Math.cos(toRadians(camera.tiltDeg))
   const center = pointAtOffset(camera, offsetFacing(camera, { rightPt: -x, aheadPt }))
