@@ -3,40 +3,52 @@
 
 import { isBoxWithin } from '../shadow/Bounds'
 import { COVERAGE_RADIUS_M, hasPrismWithin } from '../shadow/Coverage'
+import { cellRangeOf } from './Cells'
 
-// A power of two, so that halving ends at single cells.
-const FIRST_BLOCK_CELLS = 16
+/** A block cut across its longer side. */
+function halvesOf({ firstColumn, lastColumn, firstRow, lastRow }) {
+  if (lastColumn - firstColumn > lastRow - firstRow) {
+    const cut = Math.floor((firstColumn + lastColumn) / 2)
+    return [
+      { firstColumn, lastColumn: cut, firstRow, lastRow },
+      { firstColumn: cut + 1, lastColumn, firstRow, lastRow },
+    ]
+  }
+  const cut = Math.floor((firstRow + lastRow) / 2)
+  return [
+    { firstColumn, lastColumn, firstRow, lastRow: cut },
+    { firstColumn, lastColumn, firstRow: cut + 1, lastRow },
+  ]
+}
 
-function markBlock(grid, isCovered, groups, column, row, size) {
-  const { minX, minY, cellM, columns, rows } = grid
-  if (column >= columns || row >= rows) return
-  const half = size / 2
-  const middle = { x: minX + (column + half) * cellM, y: minY + (row + half) * cellM }
-  const toCornerCellM = (half - 0.5) * cellM * Math.SQRT2
+function* markBlock(grid, block, groups, isCovered) {
+  const { firstColumn, lastColumn, firstRow, lastRow } = block
+  if (lastColumn < firstColumn || lastRow < firstRow) return
+  const middle = {
+    x: grid.minX + ((firstColumn + lastColumn + 1) / 2) * grid.cellM,
+    y: grid.minY + ((firstRow + lastRow + 1) / 2) * grid.cellM,
+  }
+  // For a single cell this is 0, so the two tests below agree and the splitting ends.
+  const toFarthestCellM =
+    (Math.hypot(lastColumn - firstColumn, lastRow - firstRow) / 2) * grid.cellM
+  const reachM = COVERAGE_RADIUS_M + toFarthestCellM
 
-  if (hasPrismWithin(groups, middle, COVERAGE_RADIUS_M - toCornerCellM)) {
-    const endColumn = Math.min(column + size, columns)
-    for (let y = row; y < row + size && y < rows; y++) {
-      isCovered.fill(1, y * columns + column, y * columns + endColumn)
+  if (hasPrismWithin(groups, middle, COVERAGE_RADIUS_M - toFarthestCellM)) {
+    for (let row = firstRow; row <= lastRow; row++) {
+      isCovered.fill(1, row * grid.columns + firstColumn, row * grid.columns + lastColumn + 1)
     }
-  } else if (size > 1 && hasPrismWithin(groups, middle, COVERAGE_RADIUS_M + toCornerCellM)) {
-    const near = groups.filter((box) => isBoxWithin(box, middle, COVERAGE_RADIUS_M + toCornerCellM))
-    markBlock(grid, isCovered, near, column, row, half)
-    markBlock(grid, isCovered, near, column + half, row, half)
-    markBlock(grid, isCovered, near, column, row + half, half)
-    markBlock(grid, isCovered, near, column + half, row + half, half)
+  } else if (hasPrismWithin(groups, middle, reachM)) {
+    yield
+    const nearGroups = groups.filter((group) => isBoxWithin(group, middle, reachM))
+    for (const half of halvesOf(block)) yield* markBlock(grid, half, nearGroups, isCovered)
   }
 }
 
 /** A job that gives each cell 1 where `coverageAt` its centre is 'data' or 'drawings', else 0. */
 export function* coveredCellsInSteps(scene, grid) {
-  const groups = scene.mappedGroups.concat(scene.drawnGroups)
   const isCovered = new Uint8Array(grid.columns * grid.rows)
-  for (let row = 0; row < grid.rows; row += FIRST_BLOCK_CELLS) {
-    for (let column = 0; column < grid.columns; column += FIRST_BLOCK_CELLS) {
-      yield
-      markBlock(grid, isCovered, groups, column, row, FIRST_BLOCK_CELLS)
-    }
+  for (const { bounds, groups } of scene.surveys) {
+    yield* markBlock(grid, cellRangeOf(grid, bounds), groups, isCovered)
   }
   return isCovered
 }

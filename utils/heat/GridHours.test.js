@@ -11,8 +11,9 @@ import { REFERENCE_CENTER, referenceCasters } from '../../tests/support/referenc
 import { runToEnd } from '../jobs/Slices'
 import { boundsAround } from '../shadow/Bounds'
 import { buildScene } from '../shadow/Scene'
+import { cellCenterOf } from './Cells'
 import { gridHoursInSteps } from './GridHours'
-import { buildGridInSteps, cellCenterOf } from './HeatGrid'
+import { buildGridInSteps } from './HeatGrid'
 import { sunHoursAt } from './PointHours'
 import { daySteps, yearSteps } from './SunSteps'
 

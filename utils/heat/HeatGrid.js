@@ -1,41 +1,12 @@
-// The cells of a heat map. Each is judged at its centre. They are numbered row by row from the
-// south-west corner: cell = row × columns + column.
-
 import { polygonContains } from '../geo/Rings'
 import { prismsIn } from '../shadow/Scene'
 import { isTree } from '../shadow/Surface'
+import { cellRangeOf, layOutCells } from './Cells'
 import { coveredCellsInSteps } from './CoveredCells'
 
-const MAX_CELLS_A_SIDE = 64
-
-/** Square cells that hold the bounds, centred on them. */
-function layOutCells({ minX, minY, maxX, maxY }) {
-  const longSideM = Math.max(maxX - minX, maxY - minY)
-  const cellM = longSideM / MAX_CELLS_A_SIDE
-  const columns = Math.ceil((maxX - minX) / cellM)
-  const rows = Math.ceil((maxY - minY) / cellM)
-  return {
-    minX: (minX + maxX - columns * cellM) / 2,
-    minY: (minY + maxY - rows * cellM) / 2,
-    maxX: (minX + maxX + columns * cellM) / 2,
-    maxY: (minY + maxY + rows * cellM) / 2,
-    cellM,
-    columns,
-    rows,
-  }
-}
-
-export function cellCenterOf({ minX, minY, cellM, columns }, cell) {
-  const column = cell % columns
-  const row = (cell - column) / columns
-  return { x: minX + (column + 0.5) * cellM, y: minY + (row + 0.5) * cellM }
-}
-
-function cellsInside(prism, { minX, minY, cellM, columns, rows }) {
-  const firstColumn = Math.max(0, Math.ceil((prism.minX - minX) / cellM - 0.5))
-  const lastColumn = Math.min(columns - 1, (prism.maxX - minX) / cellM - 0.5)
-  const firstRow = Math.max(0, Math.ceil((prism.minY - minY) / cellM - 0.5))
-  const lastRow = Math.min(rows - 1, (prism.maxY - minY) / cellM - 0.5)
+function cellsInside(prism, layout) {
+  const { minX, minY, cellM, columns } = layout
+  const { firstColumn, lastColumn, firstRow, lastRow } = cellRangeOf(layout, prism)
   const cells = []
   for (let row = firstRow; row <= lastRow; row++) {
     for (let column = firstColumn; column <= lastColumn; column++) {

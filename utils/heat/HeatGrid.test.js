@@ -1,11 +1,14 @@
 import { boxCaster } from '../../tests/support/casters'
 import { REFERENCE_CENTER as center, referenceCasters } from '../../tests/support/referenceScene'
+import { bboxContains } from '../geo/Bbox'
+import { bboxAround } from '../geo/Distance'
 import { runToEnd } from '../jobs/Slices'
 import { coverageAt } from '../shadow/Coverage'
 import { buildScene } from '../shadow/Scene'
 import { applyStructures } from '../shadow/Structures'
 import { surfaceAt } from '../shadow/Surface'
-import { buildGridInSteps, cellCenterOf } from './HeatGrid'
+import { cellCenterOf } from './Cells'
+import { buildGridInSteps } from './HeatGrid'
 
 const HELSINKI = buildScene(referenceCasters, center)
 const PHONE_VIEW = { minX: -195, minY: -320, maxX: 190, maxY: 320 }
@@ -38,6 +41,14 @@ test('covers the same cells as the badge at the edge of the data', () => {
   const expected = centersOf(grid).map((point) => coverageAt(HELSINKI, point) === 'data')
 
   expect(new Set(expected)).toEqual(new Set([true, false]))
+  expect(Array.from(grid.isCovered, Boolean)).toEqual(expected)
+})
+
+test('covers no cell past the cut edge of an area', () => {
+  const surveyedBbox = bboxAround(center, 80)
+  const grid = gridOf(buildScene([boxCaster({ center, surveyedBbox })], center), PHONE_VIEW)
+  const expected = centersOf(grid).map((point) => bboxContains(surveyedBbox, point))
+
   expect(Array.from(grid.isCovered, Boolean)).toEqual(expected)
 })
 

@@ -1,5 +1,13 @@
 // Upright boxes `{minX, minY, maxX, maxY}` in local metres.
 
+import { wrapBearing, wrapLongitude } from '../geo/Angles'
+import { middleOf } from '../geo/Bbox'
+
+export const EVERYWHERE = { minX: -Infinity, minY: -Infinity, maxX: Infinity, maxY: Infinity }
+
+// Past a quarter of the way round the Earth, local metres turn back towards 0.
+const QUARTER_TURN_DEG = 90
+
 /** The square that reaches `radiusM` from a local point on every side. */
 export function boundsAround({ x, y }, radiusM) {
   return { minX: x - radiusM, minY: y - radiusM, maxX: x + radiusM, maxY: y + radiusM }
@@ -16,6 +24,21 @@ export function boundsOfRing(ring) {
     if (y > bounds.maxY) bounds.maxY = y
   }
   return bounds
+}
+
+/** A box in degrees as local bounds, each edge measured straight out from the frame's origin. */
+export function boundsOfBbox(bbox, { origin, toLocal }) {
+  const middleLon = middleOf(bbox).lon
+  const middleEastDeg = wrapLongitude(middleLon - origin.lon)
+  const halfWidthDeg = wrapBearing(middleLon - bbox.west)
+  const xAt = (eastDeg) => toLocal({ lat: origin.lat, lon: origin.lon + eastDeg }).x
+  const yAt = (lat) => toLocal({ lat, lon: origin.lon }).y
+  return {
+    minX: xAt(Math.max(middleEastDeg - halfWidthDeg, -QUARTER_TURN_DEG)),
+    minY: yAt(bbox.south),
+    maxX: xAt(Math.min(middleEastDeg + halfWidthDeg, QUARTER_TURN_DEG)),
+    maxY: yAt(bbox.north),
+  }
 }
 
 export function boundsOverlap(a, b) {

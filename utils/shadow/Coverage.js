@@ -1,5 +1,7 @@
 // Missing data must never read as sunshine, so a point counts as known only when something that we
-// know of stands near it.
+// know of stands near it. A scene has a survey, `{coverage, bounds, groups}`, for each area and one
+// for the drawings. Past an area's cut edge buildings are missing, not absent, so a survey's prisms
+// cover only the ground inside its bounds.
 
 import { polygonContains } from '../geo/Rings'
 import { isBoxWithin } from './Bounds'
@@ -42,6 +44,7 @@ export function hasPrismWithin(groups, local, radiusM) {
  */
 export function coverageAt(scene, point) {
   const local = scene.frame.toLocal(point)
-  if (hasPrismWithin(scene.mappedGroups, local, COVERAGE_RADIUS_M)) return 'data'
-  return hasPrismWithin(scene.drawnGroups, local, COVERAGE_RADIUS_M) ? 'drawings' : 'none'
+  const covers = ({ bounds, groups }) =>
+    isBoxWithin(bounds, local, 0) && hasPrismWithin(groups, local, COVERAGE_RADIUS_M)
+  return scene.surveys.find(covers)?.coverage ?? 'none'
 }

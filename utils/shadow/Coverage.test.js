@@ -32,3 +32,33 @@ test('the distance is to the walls, not to the box around them', () => {
 test('the middle of a vast roof is covered', () => {
   expect(coverageAmong(boxCaster({ center, widthM: 500, depthM: 500 }))).toBe('data')
 })
+
+describe('an area whose north edge is 11 m short of the point', () => {
+  const surveyedBbox = { west: 13.39, south: 52.51, east: 13.41, north: 52.5199 }
+  const lastHouse = boxCaster({ center, northM: -50, surveyedBbox })
+
+  test('does not cover it', () => {
+    expect(coverageAmong(lastHouse)).toBe('none')
+  })
+
+  test('leaves the next area to cover it', () => {
+    const nextArea = { ...surveyedBbox, south: 52.5199, north: 52.53 }
+
+    expect(
+      coverageAmong(lastHouse, boxCaster({ center, northM: 50, surveyedBbox: nextArea }))
+    ).toBe('data')
+  })
+})
+
+test.each([
+  ['the whole world', center, { west: -180, south: -90, east: 180, north: 90 }],
+  [
+    'across longitude 180',
+    { lat: 0, lon: -179.999 },
+    { west: 179, south: -1, east: -179, north: 1 },
+  ],
+])('an area whose bounds are %s covers its ground', (_, point, surveyedBbox) => {
+  const scene = buildScene([boxCaster({ center: point, surveyedBbox })], point)
+
+  expect(coverageAt(scene, point)).toBe('data')
+})

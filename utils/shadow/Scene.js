@@ -4,7 +4,7 @@
 
 import { createLocalFrame } from '../geo/LocalFrame'
 import { runToEnd } from '../jobs/Slices'
-import { boundsOverlap } from './Bounds'
+import { boundsOfBbox, boundsOverlap, EVERYWHERE } from './Bounds'
 import { toPrism } from './Prism'
 
 // About a city block: tens of prisms to a group, and a thousand or so groups to a full scene.
@@ -24,31 +24,52 @@ export function groupOf(prisms) {
   return group
 }
 
+/** Whether two boxes in degrees are equal, or both missing. */
+function isSameBbox(a, b) {
+  return (
+    a?.west === b?.west && a?.south === b?.south && a?.east === b?.east && a?.north === b?.north
+  )
+}
+
+function* groupInSteps(prisms) {
+  const prismsBySquare = new Map()
+  for (const prism of prisms) {
+    const column = Math.floor(prism.minX / GROUP_SIZE_M)
+    const row = Math.floor(prism.minY / GROUP_SIZE_M)
+    const square = `${column} ${row}`
+    if (!prismsBySquare.has(square)) prismsBySquare.set(square, [])
+    prismsBySquare.get(square).push(prism)
+    yield
+  }
+  return Array.from(prismsBySquare.values(), groupOf)
+}
+
 /** `buildScene` as a job for `runInSlices`. */
 export function* buildSceneInSteps(casters, origin) {
   const frame = createLocalFrame(origin)
   const prisms = []
-  const prismsBySquare = new Map()
+  const areas = []
   for (const caster of casters) {
     const prism = toPrism(caster, frame)
-    const square = `${Math.floor(prism.minX / GROUP_SIZE_M)} ${Math.floor(prism.minY / GROUP_SIZE_M)}`
-    if (!prismsBySquare.has(square)) prismsBySquare.set(square, [])
-    prismsBySquare.get(square).push(prism)
     prisms.push(prism)
+    const area = areas.find(({ bbox }) => isSameBbox(bbox, caster.surveyedBbox))
+    if (area) area.prisms.push(prism)
+    else areas.push({ bbox: caster.surveyedBbox, prisms: [prism] })
     yield
   }
-  const groups = []
-  for (const neighbours of prismsBySquare.values()) {
-    groups.push(groupOf(neighbours))
-    yield
+  const surveys = []
+  for (const area of areas) {
+    const bounds = area.bbox ? boundsOfBbox(area.bbox, frame) : EVERYWHERE
+    surveys.push({ coverage: 'data', bounds, groups: yield* groupInSteps(area.prisms) })
   }
-  return { origin: frame.origin, frame, prisms, groups, mappedGroups: groups, drawnGroups: [] }
+  const groups = surveys.flatMap((survey) => survey.groups)
+  return { origin: frame.origin, frame, prisms, groups, mappedGroups: groups, surveys }
 }
 
 /**
  * The casters in local metres about `origin`.
- * @returns `{origin, frame, prisms, groups}`, which is what casts, and `mappedGroups` and
- *   `drawnGroups`: the data as it came, and the drawings that `applyStructures` adds
+ * @returns `{origin, frame, prisms, groups, mappedGroups, surveys}`. `prisms` and `groups` are what
+ *   casts, `mappedGroups` the data before `applyStructures`, and `surveys` are for Coverage.js.
  */
 export function buildScene(casters, origin) {
   return runToEnd(buildSceneInSteps(casters, origin))

@@ -4,7 +4,7 @@
 import { distanceBetweenM } from '../geo/Distance'
 import { innerPointOf } from '../geo/InnerPoint'
 import { centroidOf, polygonContains } from '../geo/Rings'
-import { boundsOverlap } from './Bounds'
+import { boundsOverlap, EVERYWHERE } from './Bounds'
 import { toPrism } from './Prism'
 import { groupOf, prismsIn } from './Scene'
 
@@ -63,7 +63,8 @@ export function applyStructures(scene, structures) {
   }
   const groups = editedGroups.concat(drawnGroups)
   const prisms = [].concat(...groups.map((group) => group.prisms))
-  return { ...scene, prisms, groups, drawnGroups }
+  const drawnSurvey = { coverage: 'drawings', bounds: EVERYWHERE, groups: drawnGroups }
+  return { ...scene, prisms, groups, surveys: [...scene.surveys, drawnSurvey] }
 }
 
 /** The mapped prisms that an eraser with these `{lat, lon}` corners removes. */
