@@ -34,6 +34,7 @@ describe('searching towns', () => {
     ['Paris', 'Paris | Île-de-France, France'],
     ['Paris, Texas', 'Paris | Texas, United States'],
     ['paris tx usa', 'Paris | Texas, United States'],
+    ['69003 Lyon', 'Lyon | Auvergne-Rhône-Alpes, France'],
     ['221B Baker Street, London', 'London | England, United Kingdom'],
     ['5 avenue Anatole France, 75007 Paris', 'Paris | Île-de-France, France'],
   ])('"%s" finds %s', async (text, expected) => {

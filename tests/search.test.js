@@ -1,10 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
+import { createFakeFiles } from '../dev/files.fake'
 import { createFakeGeocoder } from '../dev/geocoder.fake'
+import { createAreaLibrary } from '../services/AreaLibrary'
+import { readAreaFile } from '../utils/area/AreaFile'
+import { boxFeature, geoJsonOf } from './support/areaFiles'
+import { readBadge } from './support/badge'
 import { LYON, makePlaces } from './support/places'
 import { press, renderApp, settle, typeInto } from './support/renderApp'
 import { readStored } from './support/stored'
 import { readClock } from './support/viewedTime'
-import { readBadge } from './support/badge'
 
 const FIELD = 'Search for a place'
 const OFFLINE = 'Offline – try again later'
@@ -105,6 +109,24 @@ describe('names', () => {
     expect(screen.getByRole('button', { name: 'Le Café, Near Lyon, France' })).toBeOnTheScreen()
   })
 
+  test('an added area’s street, once found, is gone when the area is deleted', async () => {
+    jest.useRealTimers()
+    const files = createFakeFiles()
+    const house = boxFeature({
+      building: 'yes',
+      'addr:street': 'Rue Zigzag',
+      'addr:housenumber': 1,
+    })
+    await createAreaLibrary({ files }).add(await readAreaFile(geoJsonOf([house])), { name: 'Home' })
+    await searchFor('zigzag', { files })
+    expect(screen.getByText('Rue Zigzag')).toBeOnTheScreen()
+
+    const steps = ['Back', 'Settings', 'Areas', 'Edit Home', 'Delete', 'Delete', 'Back', 'Back']
+    for (const name of [...steps, 'Search']) await press(name)
+    await typeInto(FIELD, 'zigzag')
+    expect(screen.getByText('Nothing found for “zigzag”')).toBeOnTheScreen()
+  })
+
   test('text that matches nothing says so', async () => {
     await searchFor('xqzzy')
     expect(screen.getByText('Nothing found for “xqzzy”')).toBeOnTheScreen()
@@ -156,6 +178,12 @@ describe('without an answer', () => {
     act(() => network.setOnline(true))
     await settle()
     expect(screen.getByText('Mumbai')).toBeOnTheScreen()
+  })
+
+  test('the zone still follows the map in airplane mode', async () => {
+    await searchFor('27.7172, 85.324', { isOnline: false })
+    await press('Go to 27.7172, 85.324')
+    expect(readClock()).toBe('15:45, Mon 21 Jun, UTC+5:45')
   })
 
   test.each([

@@ -5,8 +5,9 @@ import { bboxAround, distanceBetweenM } from '../geo/Distance'
 import { fold, hasWordStarting } from './Folding'
 import { MATCH_POINTS } from './Ranking'
 
-const MAX_MATCHING_NAMES = 100
+const MAX_MATCHES = 60
 const MAX_HOUSES_A_STREET = 5
+const HOUSE_NUMBER = /^[\d ]+(?:[a-z]|bis|ter)?$/
 
 const startsWithDigit = (word) => /^\d/.test(word)
 
@@ -14,7 +15,7 @@ const startsWithDigit = (word) => /^\d/.test(word)
 function plainNumber(number) {
   return number
     .toLowerCase()
-    .replace(/[\s/-]+/g, ' ')
+    .replace(/[\s/,;.-]+/g, ' ')
     .replace(/ (?=\D)/g, '')
 }
 
@@ -45,7 +46,10 @@ export function* indexAreaNames({ addresses, spots }) {
     streets.get(street).houses.push(address)
     yield
   }
-  return [...streets.values(), ...others]
+  // Shortest first, so that a search that stops early has met every whole name.
+  return [...streets.values(), ...others].sort(
+    (first, second) => first.folded.length - second.folded.length
+  )
 }
 
 /** The typed words that the name does not account for. Each of its words takes at most one. */
@@ -66,11 +70,13 @@ function matchPointsOf(folded, nameWords) {
   return folded.startsWith(typed) ? MATCH_POINTS.ownName.start : MATCH_POINTS.laterWord.start
 }
 
-/** The houses whose number starts as typed, the shortest number first. */
+/** The houses whose number starts as typed, the lowest first and each number once. */
 function housesNumbered(houses, numberWords) {
   const typed = plainNumber(numberWords.join(' '))
+  // Its first digits are far cheaper to check than a whole number.
+  const [digits] = /^\d+/.exec(typed)
   return houses
-    .filter(({ number }) => plainNumber(number).startsWith(typed))
+    .filter(({ number }) => number.startsWith(digits) && plainNumber(number).startsWith(typed))
     .sort(
       (first, second) =>
         parseInt(first.number, 10) - parseInt(second.number, 10) ||
@@ -90,14 +96,11 @@ function matchEntry(entry, words, saysWhere) {
 
   // A lone letter belongs to the number, as in "6 b", though Berlin starts with it too.
   const numberWords = beyond.filter((word) => word.length === 1 || !saysWhere(word))
-  const isNumber = numberWords.every(
-    (word, index) => startsWithDigit(word) || (index > 0 && word.length === 1)
-  )
-  if (entry.kind !== 'street' || !isNumber) return []
+  if (entry.kind !== 'street' || !startsWithDigit(numberWords[0])) return []
   const houses = housesNumbered(entry.houses, numberWords)
+  if (houses.length > 0) return houses.map((house) => ({ entry, house, matchPoints }))
   // The street is still the best answer for a number that the data lacks.
-  if (houses.length === 0) return [{ entry, matchPoints }]
-  return houses.map((house) => ({ entry, house, matchPoints }))
+  return HOUSE_NUMBER.test(numberWords.join(' ')) ? [{ entry, matchPoints }] : []
 }
 
 /**
@@ -105,15 +108,18 @@ function matchEntry(entry, words, saysWhere) {
  * @param {Function} saysWhere tells the words that name the area's town, region or country
  */
 export function matchAreaNames(entries, words, saysWhere) {
-  const plainWords = words.filter((word) => word.length > 1 && !startsWithDigit(word))
-  const requiredWords = plainWords.filter((word) => !saysWhere(word))
-  const firstWord = requiredWords[0] ?? plainWords[0] ?? words[0]
-  return entries
-    .filter(({ folded }) => hasWordStarting(folded, firstWord))
-    .filter(({ folded }) => requiredWords.every((word) => hasWordStarting(folded, word)))
-    .sort((first, second) => first.folded.length - second.folded.length)
-    .slice(0, MAX_MATCHING_NAMES)
-    .flatMap((entry) => matchEntry(entry, words, saysWhere))
+  const endsNumber = (index) => index > 0 && HOUSE_NUMBER.test(words[index - 1] + words[index])
+  const plainWords = words.filter(
+    (word, index) => word.length > 1 && !startsWithDigit(word) && !endsNumber(index)
+  )
+  // One word that the name must have rules out nearly all of them quickly.
+  const keyWord = plainWords.find((word) => !saysWhere(word)) ?? plainWords[0] ?? words[0]
+  const matches = []
+  for (const entry of entries.filter(({ folded }) => folded.includes(keyWord))) {
+    if (matches.length >= MAX_MATCHES) break
+    if (hasWordStarting(entry.folded, keyWord)) matches.push(...matchEntry(entry, words, saysWhere))
+  }
+  return matches
 }
 
 /** Every `{entry, house?, distanceM}` within reach of a point. */

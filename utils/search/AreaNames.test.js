@@ -33,3 +33,7 @@ test('a number in two parts is found as it is written', () => {
 test('13 is not the house numbered 1-3', () => {
   expect(numbersFound('Ufer 13', 'Ufer', ['1-3', '13'])).toEqual(['13'])
 })
+
+test('"bis" after the number belongs to it', () => {
+  expect(numbersFound('25 bis rue Haute', 'Rue Haute', ['25', '25 bis'])).toEqual(['25 bis'])
+})

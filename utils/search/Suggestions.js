@@ -12,9 +12,10 @@ const MAX_WORDS = 16
 // Streets and spots rank like towns of these sizes.
 const POPULATION_OF_KIND = { street: 2000, spot: 200 }
 const NAMESAKE_REACH_M = 25000
-// A long number after a comma is a postcode, which the data does not have.
-const POSTCODE = /(,\D*)\b\d{4,}\b/g
+// The data has no postcodes. Before the first comma, a long number may be a house's.
+const POSTCODE = /^\d{4,}$/
 
+const withoutPostcodes = (words) => words.filter((word) => !POSTCODE.test(word))
 const listOf = (...parts) => [...new Set(parts.filter(Boolean))].join(', ')
 
 /** A town that gives its name to a covered area leads there, where the shadows are. */
@@ -58,12 +59,14 @@ function matchInArea({ area, town, entries }, words) {
 
 function matchEverywhere({ gazetteer, areas }, words) {
   if (words.length === 0) return []
-  const townMatches = gazetteer.matchTowns(words).map(({ town, matchPoints }) => ({
-    town,
-    matchPoints,
-    population: town.population,
-    point: town,
-  }))
+  const townMatches = gazetteer
+    .matchTowns(withoutPostcodes(words))
+    .map(({ town, matchPoints }) => ({
+      town,
+      matchPoints,
+      population: town.population,
+      point: town,
+    }))
   return [...townMatches, ...areas.flatMap((area) => matchInArea(area, words))]
 }
 
@@ -87,15 +90,12 @@ function isWorthItsRow({ kind, name, areaId }, index, suggestions) {
  * @returns `{kind: 'town'|'street'|'address'|'spot', name, detail, lat, lon, areaId?}`, best first
  */
 export function suggest(sources, text, { near, language }) {
-  const parts = text
-    .replace(POSTCODE, '$1')
-    .split(',')
-    .map(wordsOf)
-    .filter((part) => part.length > 0)
+  const [firstPart, ...laterParts] = text.split(',').map(wordsOf)
+  const parts = [firstPart, ...laterParts.map(withoutPostcodes)].filter((part) => part.length > 0)
   if (parts.flat().length > MAX_WORDS) return []
   return matchLongestEnding(sources, parts)
-    .map((match, order) => ({ match, order, score: scoreOf(match, near) }))
-    .sort((first, second) => second.score - first.score || first.order - second.order)
+    .map((match) => ({ match, score: scoreOf(match, near) }))
+    .sort((first, second) => second.score - first.score)
     .slice(0, MAX_SUGGESTIONS)
     .map(({ match }) =>
       match.entry ? suggestAreaName(match, language) : suggestTown(match, sources.areas, language)
