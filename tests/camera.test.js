@@ -119,6 +119,12 @@ describe('view modes', () => {
     expect(positions.map(readOverlay())).toEqual(['nothing', 'shadow'])
   })
 
+  test('in 3D the crosshair shows the ground behind a block', async () => {
+    await renderBerlin({ casters: [boxCaster({ center: BERLIN, northM: -15, heightM: 40 })] })
+    await chooseView('3D')
+    expect(readOverlay()(MAP_CENTER)).toBe('shadow')
+  })
+
   test('in 3D a wall turns from cool to warm as the sun comes round to it', async () => {
     const { x, y } = screenPositionOf(
       { eastM: -15, northM: 10, upM: 30 },

@@ -71,10 +71,10 @@ export function createBlockPainter(scene) {
   const colors = keepLast(paintUnder)
 
   return {
-    paint(canvas, view, sun) {
+    paint(canvas, view, { sun, hasCrosshair }) {
       const vertices = shapes.get(view)
       if (!vertices) return
-      clipOutCrosshair(canvas, view.camera, scene.frame)
+      if (hasCrosshair) clipOutCrosshair(canvas, view.camera, scene.frame)
       canvas.drawVertices(vertices, BlendMode.Src, colors.get(sun))
     },
     dispose() {

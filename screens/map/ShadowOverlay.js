@@ -4,6 +4,7 @@ import { mapColors } from '../../components/theme'
 import { useCamera } from '../../state/useCamera'
 import { useCenterSun } from '../../state/useCenterSun'
 import { useScene } from '../../state/useScene'
+import { useIsReportOpen } from '../../state/useSpot'
 import { buildScene } from '../../utils/shadow/Scene'
 import { isSunUp } from '../../utils/shadow/ShadowRule'
 import GroundCanvas from './GroundCanvas'
@@ -33,7 +34,8 @@ export default function ShadowOverlay() {
   const scene = useScene().sceneToDraw ?? EMPTY_SCENE
   const sun = useCenterSun()
   const surface = useCamera().mode === 'satellite' ? 'satellite' : 'map'
-  const pictures = useOverlayPictures(scene, sun, surface)
+  const hasCrosshair = !useIsReportOpen()
+  const pictures = useOverlayPictures(scene, { sun, surface, hasCrosshair })
 
   return <OverlayCanvas origin={scene.origin} isNight={!isSunUp(sun)} {...pictures} />
 }

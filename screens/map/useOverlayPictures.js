@@ -25,7 +25,7 @@ function useFootprints({ groups, edgeWidthM }, surface) {
 }
 
 /** Drawn afresh for each tilted frame. None stand on a photo, which they would hide. */
-function useBlocks(scene, sun, surface) {
+function useBlocks(scene, { sun, surface, hasCrosshair }) {
   const rig = useCameraRig()
   const { picture, redraw } = useRedrawablePicture()
   const painter = useMemo(() => createBlockPainter(scene), [scene])
@@ -34,22 +34,22 @@ function useBlocks(scene, sun, surface) {
   useLayoutEffect(() => {
     function show(view) {
       const isStanding = surface === 'map' && view.camera.tiltDeg > 0
-      redraw(isStanding ? (canvas) => painter.paint(canvas, view, sun) : null)
+      redraw(isStanding ? (canvas) => painter.paint(canvas, view, { sun, hasCrosshair }) : null)
     }
     show(rig.getView())
     return rig.subscribe(show)
-  }, [rig, redraw, painter, sun, surface])
+  }, [rig, redraw, painter, sun, surface, hasCrosshair])
 
   return picture
 }
 
 /** A scene under a sun as three pictures. Each is a shared value that stays the same object. */
-export function useOverlayPictures(scene, sun, surface) {
+export function useOverlayPictures(scene, { sun, surface, hasCrosshair }) {
   const region = useDrawnRegion(scene.frame)
   const scenery = useMemo(() => sceneryIn(scene, region), [scene, region])
   return {
     shadows: useShadows(scenery, sun, surface),
     footprints: useFootprints(scenery, surface),
-    blocks: useBlocks(scene, sun, surface),
+    blocks: useBlocks(scene, { sun, surface, hasCrosshair }),
   }
 }
