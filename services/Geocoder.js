@@ -10,6 +10,12 @@ import { openGazetteer } from '../utils/search/Gazetteer'
 import { suggest } from '../utils/search/Suggestions'
 import { createCachedZoneLookup } from '../utils/time/ZoneLookup'
 
+function* readGazetteer() {
+  const data = require('../assets/data/gazetteer.json')
+  yield
+  return openGazetteer(data)
+}
+
 /** @param {object} areaLibrary gives the covered areas, whose streets and spots are found too */
 export function createGeocoder(areaLibrary) {
   const namesByAreaId = new Map()
@@ -17,13 +23,14 @@ export function createGeocoder(areaLibrary) {
   let lookUpZone
 
   function loadGazetteer() {
-    openedGazetteer ??= openGazetteer(require('../assets/data/gazetteer.json'))
+    openedGazetteer ??= runInSlices(readGazetteer())
     return openedGazetteer
   }
 
   async function indexArea(area) {
+    const { town } = (await loadGazetteer()).nearestTown(area.center)
     const entries = await runInSlices(indexAreaNames(await areaLibrary.loadNames(area.id)))
-    return { entries, town: loadGazetteer().nearestTown(area.center).town }
+    return { entries, town }
   }
 
   /** An area whose names can't be read is left out, and is tried again at the next call. */
@@ -44,7 +51,7 @@ export function createGeocoder(areaLibrary) {
       if (!listed.some((area) => area.id === id)) namesByAreaId.delete(id)
     }
     const areas = await Promise.all(listed.filter(isWanted).map(withNames))
-    return { gazetteer: loadGazetteer(), areas: areas.filter(Boolean) }
+    return { gazetteer: await loadGazetteer(), areas: areas.filter(Boolean) }
   }
 
   return {
