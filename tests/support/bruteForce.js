@@ -55,16 +55,17 @@ export function anyBetween(min, max) {
 
 /** A star-shaped building, perhaps round a courtyard, or a tree. */
 function starCaster({ eastM, northM, turnRad, radiiM, kind, heightM }) {
-  const cornersAt = (scale) =>
+  const cornersAt = (scale, leastM = 0) =>
     radiiM.map((radiusM, at) => {
       const angleRad = turnRad + (2 * Math.PI * at) / radiiM.length
-      const reachM = scale * radiusM
+      const reachM = leastM + scale * radiusM
       return [eastM + reachM * Math.cos(angleRad), northM + reachM * Math.sin(angleRad)]
     })
   const shapes = {
     anticlockwise: { corners: cornersAt(1) },
     clockwise: { corners: cornersAt(1).reverse() },
     courtyard: { corners: cornersAt(1.5), holes: [cornersAt(0.9)] },
+    roundTree: { corners: cornersAt(0.01, radiiM[0] / 2), source: 'canopy' },
     tree: { corners: cornersAt(0.4), source: 'canopy' },
   }
   return polygonCaster({ center: TOWN_CENTER, heightM, ...shapes[kind] })
@@ -76,7 +77,7 @@ function anyCasters(count, spreadM, tallestM) {
     northM: anyBetween(-spreadM, spreadM),
     turnRad: anyBetween(0, 2 * Math.PI),
     radiiM: fc.array(anyBetween(spreadM / 30, spreadM / 5), { minLength: 3, maxLength: 9 }),
-    kind: fc.constantFrom('anticlockwise', 'clockwise', 'courtyard', 'tree'),
+    kind: fc.constantFrom('anticlockwise', 'clockwise', 'courtyard', 'tree', 'roundTree'),
     heightM: anyBetween(2, tallestM),
   })
   return fc.array(star.map(starCaster), { minLength: count, maxLength: count })

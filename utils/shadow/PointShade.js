@@ -6,7 +6,7 @@ import { isSunUp, shadowLengthM, shadowOf } from './ShadowRule'
 import { surfaceAt } from './Surface'
 
 /** How far towards the sun from (x, y) the ring's first shaded wall is; Infinity if none is. */
-function distanceToWallM(ring, x, y, shadow) {
+export function distanceToWallM(ring, x, y, shadow) {
   const { x: alongX, y: alongY } = shadow
   let nearestM = Infinity
   let from = ring.length - 2

@@ -1,6 +1,9 @@
 import { signedAreaOf } from '../geo/Rings'
 import { boundsOfRing } from './Bounds'
 
+// The inner circle's radius over the outer's: 0.92 for a regular octagon, 0.71 for a square.
+const MIN_CROWN_ROUNDNESS = 0.8
+
 /** GeoJSON positions as a flat ring in local metres, without the repeated closing corner. */
 function projectRing(positions, frame) {
   const first = positions[0]
@@ -22,10 +25,28 @@ function reverseRing(ring) {
   return reversed
 }
 
+/** Two circles about one centre, one inside an outline and one around it; null if it isn't round. */
+function crownOf(outline, x, y) {
+  let innerRadiusM = Infinity
+  let outerRadiusM = 0
+  for (let to = 0, from = outline.length - 2; to < outline.length; from = to, to += 2) {
+    const cornerX = outline[from] - x
+    const cornerY = outline[from + 1] - y
+    const wallX = outline[to] - outline[from]
+    const wallY = outline[to + 1] - outline[from + 1]
+    const toWallM = (cornerX * wallY - cornerY * wallX) / Math.hypot(wallX, wallY)
+    innerRadiusM = Math.min(innerRadiusM, toWallM)
+    outerRadiusM = Math.max(outerRadiusM, Math.hypot(cornerX, cornerY))
+  }
+  const isRound = innerRadiusM > MIN_CROWN_ROUNDNESS * outerRadiusM
+  return isRound ? { x, y, innerRadiusM, outerRadiusM } : null
+}
+
 /**
  * A caster as a flat-roofed solid in local metres. Its outline runs anticlockwise and its holes
  * clockwise, so the solid is always on a wall's left and the open air on its right.
- * @returns `{caster, heightM, rings, minX, minY, maxX, maxY}`
+ * @returns `{caster, heightM, rings, minX, minY, maxX, maxY, crown}`; only a round tree has a
+ *   `crown`
  */
 export function toPrism(caster, frame) {
   const rings = caster.footprint.map((positions, ringIndex) => {
@@ -35,5 +56,7 @@ export function toPrism(caster, frame) {
     return isOutline === isAnticlockwise ? ring : reverseRing(ring)
   })
   const { minX, minY, maxX, maxY } = boundsOfRing(rings[0])
-  return { caster, heightM: caster.heightM, rings, minX, minY, maxX, maxY }
+  const isSolidTree = caster.source === 'canopy' && rings.length === 1
+  const crown = isSolidTree ? crownOf(rings[0], (minX + maxX) / 2, (minY + maxY) / 2) : null
+  return { caster, heightM: caster.heightM, rings, minX, minY, maxX, maxY, crown }
 }
