@@ -40,7 +40,7 @@ function readHeat() {
 describe('the picture', () => {
   test.each([
     ['2D', 0],
-    ['3D', 50],
+    ['3D', 45],
     ['Satellite', 0],
   ])('in %s, a sunny roof ends at its wall and the shaded street begins', async (mode, tiltDeg) => {
     await renderTown({ ...PRO, ...MIDWINTER })
