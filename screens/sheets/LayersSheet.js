@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next'
 import { useHeatMap } from '../../state/useHeatMap'
-import HeatFooter from './HeatFooter'
-import OverlayChoice from './OverlayChoice'
+import HeatFooter from '../heat/HeatFooter'
+import OverlayChoice from '../heat/OverlayChoice'
+import ViewModeChoice from '../map/ViewModeChoice'
 import Sheet from './Sheet'
-import ViewModeChoice from './ViewModeChoice'
 
 /** Chooses how the map is seen and what is drawn over it. */
 export default function LayersSheet() {

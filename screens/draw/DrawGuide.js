@@ -5,7 +5,7 @@ import Typography from '../../components/controls/Typography'
 import { useCamera } from '../../state/useCamera'
 import { useDrawing } from '../../state/useDrawing'
 import { useErasedPrisms } from '../../state/useErasedPrisms'
-import DaylightShortcut from './DaylightShortcut'
+import DaylightShortcut from '../time/DaylightShortcut'
 
 /** One line over the map that says what to do next, or what an eraser will remove. */
 export default function DrawGuide() {

@@ -7,7 +7,7 @@ import { useGate } from '../../state/useGate'
 import { useTimeActions, useViewedDay, useViewedTime } from '../../state/useViewedTime'
 import { isWithinDay } from '../../utils/time/LocalDay'
 import { daysAround, fullHoursOf } from '../../utils/time/TimelineDays'
-import SpotStrip from './SpotStrip'
+import SpotStrip from '../spot/SpotStrip'
 
 function labelDay(day, timeZone, format) {
   const fullHours = fullHoursOf(day, timeZone).map(({ instant, hour }) => ({

@@ -2,7 +2,7 @@ import AreaPin from '../../components/areas/AreaPin'
 import { useAreas } from '../../state/useAreas'
 import { useCamera, useCameraActions } from '../../state/useCamera'
 import { offsetOf } from '../../utils/camera/Mercator'
-import GroundMarker from './GroundMarker'
+import GroundMarker from '../map/GroundMarker'
 
 const LABEL_SIZE = { widthPt: 90, heightPt: 26 }
 

@@ -9,7 +9,7 @@ import { useCamera } from '../../state/useCamera'
 import { useDrawing } from '../../state/useDrawing'
 import { useGate } from '../../state/useGate'
 import { useStructures } from '../../state/useStructures'
-import StructureForm from '../draw/StructureForm'
+import StructureForm from './StructureForm'
 
 /** Takes Android's Back button while this screen is in front. */
 function useSystemBack(onBack) {

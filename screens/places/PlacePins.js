@@ -6,7 +6,7 @@ import { useDrawing } from '../../state/useDrawing'
 import { usePlaces } from '../../state/usePlaces'
 import { useSheet } from '../../state/useSheet'
 import { layOutPins } from '../../utils/places/PinLayout'
-import GroundMarker from './GroundMarker'
+import GroundMarker from '../map/GroundMarker'
 
 /** The saved places in view. A tap opens a place's report, but while drawing it sets a corner. */
 export default function PlacePins() {

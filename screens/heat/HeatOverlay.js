@@ -3,7 +3,7 @@ import { useCallback } from 'react'
 import { paintHeatMap } from '../../components/heat/HeatPainting'
 import { usePicture } from '../../components/map/usePicture'
 import { useHeatMap } from '../../state/useHeatMap'
-import GroundCanvas from './GroundCanvas'
+import GroundCanvas from '../map/GroundCanvas'
 
 // The map's street names show through. A picture whose figures no longer hold fades.
 const OPACITY = 0.82

@@ -4,7 +4,7 @@ import Button from '../../components/controls/Button'
 import Typography from '../../components/controls/Typography'
 import { useHeatMap } from '../../state/useHeatMap'
 import { useSheet } from '../../state/useSheet'
-import HeatStatus, { useHasPreview } from '../map/HeatStatus'
+import HeatStatus, { useHasPreview } from './HeatStatus'
 
 /** The foot of the Layers sheet while a heat map is chosen: how its run stands, and the way on. */
 export default function HeatFooter() {

@@ -7,10 +7,10 @@ import { useDrawing } from '../../state/useDrawing'
 import { useErasedPrisms } from '../../state/useErasedPrisms'
 import { faultOfOutline } from '../../utils/draw/Outline'
 import { createLocalFrame } from '../../utils/geo/LocalFrame'
-import EdgeLengths from '../draw/EdgeLengths'
-import ErasePreview from '../draw/ErasePreview'
-import GroundCanvas from './GroundCanvas'
-import GroundMarker from './GroundMarker'
+import GroundCanvas from '../map/GroundCanvas'
+import GroundMarker from '../map/GroundMarker'
+import EdgeLengths from './EdgeLengths'
+import ErasePreview from './ErasePreview'
 
 /** The outline being drawn, with its lengths and corners. Its body and shadow are the scene's. */
 export default function DrawOverlay() {

@@ -6,7 +6,7 @@ import { useLiveValue } from '../../state/useLiveView'
 import { useIsReportOpen, useSpot } from '../../state/useSpot'
 import { sightOf } from '../../utils/blocks/Sight'
 import { toPrism } from '../../utils/shadow/Prism'
-import GroundCanvas from './GroundCanvas'
+import GroundCanvas from '../map/GroundCanvas'
 
 const EDGE_WIDTH_PT = 2.5
 const FILL_OPACITY = 0.4

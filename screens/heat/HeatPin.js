@@ -1,7 +1,7 @@
 import FigurePin from '../../components/heat/FigurePin'
 import { useFormat } from '../../state/useFormat'
 import { useHeatMap } from '../../state/useHeatMap'
-import GroundMarker from './GroundMarker'
+import GroundMarker from '../map/GroundMarker'
 
 /** Marks the heat map's tapped point with its figure. */
 export default function HeatPin() {

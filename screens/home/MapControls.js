@@ -7,9 +7,9 @@ import { colors } from '../../components/theme'
 import { useEntitlement } from '../../state/useEntitlement'
 import { useGate } from '../../state/useGate'
 import { useLocation } from '../../state/useLocation'
-import DaylightShortcut from './DaylightShortcut'
-import HeatPanel from './HeatPanel'
-import SunArcPanel from './SunArcPanel'
+import HeatPanel from '../heat/HeatPanel'
+import DaylightShortcut from '../time/DaylightShortcut'
+import SunArcPanel from '../time/SunArcPanel'
 
 /** What floats above the dock: the sun arc, the heat map's panel and two round buttons. */
 export default function MapControls() {
