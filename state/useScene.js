@@ -2,8 +2,8 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query'
 import { createContext, useContext, useMemo } from 'react'
 import { runInSlices } from '../utils/jobs/Slices'
 import { coverageAt } from '../utils/shadow/Coverage'
-import { regionAround } from '../utils/shadow/Region'
 import { buildSceneInSteps } from '../utils/shadow/Scene'
+import { sceneExtentAround } from '../utils/shadow/SceneExtent'
 import { applyStructures } from '../utils/shadow/Structures'
 import { useCamera } from './useCamera'
 import { useCasters } from './useCasters'
@@ -17,7 +17,7 @@ function statusOf(casters, built) {
   return built.isSuccess && !built.isPlaceholderData ? 'ready' : 'loading'
 }
 
-/** A region's mapped casters. Until `status` is 'ready', `latest` is still the scene before. */
+/** An extent's mapped casters. Until `status` is 'ready', `latest` is still the scene before. */
 function useMappedScene({ origin, bbox }) {
   const casters = useCasters(bbox)
   const built = useQuery({
@@ -53,7 +53,7 @@ function useCastingStructures() {
  *   last scene on the map meanwhile, and may be of another place: take no answer from it.
  */
 export function useSceneAround({ lat, lon }, viewRadiusM = 0) {
-  const { latest, status, retry } = useMappedScene(regionAround({ lat, lon }, viewRadiusM))
+  const { latest, status, retry } = useMappedScene(sceneExtentAround({ lat, lon }, viewRadiusM))
   const structures = useCastingStructures()
   const sceneToDraw = useMemo(
     () => latest && applyStructures(latest, structures),

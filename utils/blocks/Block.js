@@ -1,7 +1,7 @@
 // A prism as the faces that can be seen of it, whatever the camera.
 
+import { boundsOverlap } from '../geo/Bounds'
 import { polygonContains } from '../geo/Rings'
-import { boundsOverlap } from '../shadow/Bounds'
 import { prismsIn } from '../shadow/Scene'
 import { footprintMeshOf, outwardOf } from './Footprint'
 import { roofSwatchOf, wallSwatchOf } from './Palette'

@@ -2,8 +2,8 @@
 // It has a column for each way that a wall can face. Each kind of caster has four rows: a wall
 // blends from the first at its foot to the second at its top, and a roof across the other two.
 
-import { clamp } from '../camera/Mercator'
 import { toDegrees, toRadians, wrapBearing } from '../geo/Angles'
+import { clamp } from '../math/Clamp'
 import { isSunUp } from '../shadow/ShadowRule'
 import { CASTER_SOURCES } from './Scenery'
 

@@ -1,4 +1,4 @@
-import { boundsOverlap } from '../shadow/Bounds'
+import { boundsOverlap } from '../geo/Bounds'
 import { createShadowStrip } from '../shadow/ShadowStrip'
 
 /** In the order of drawing: a crown may hang over a roof, and a drawing may cover both. */

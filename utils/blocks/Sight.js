@@ -3,9 +3,9 @@
 // ground, under the same matrix as its shadow, with its roof spread away from the eye.
 
 import { eyeOf, metresPerPointAt, visibleCornersOf } from '../camera/Ground'
-import { clamp } from '../camera/Mercator'
 import { FARTHEST_DEPTH } from '../camera/Projection'
 import { toRadians } from '../geo/Angles'
+import { clamp } from '../math/Clamp'
 import { outwardOf } from './Footprint'
 
 // Blocks grow out of the flat map as it tilts, and sink back as it zooms out to too many of them.

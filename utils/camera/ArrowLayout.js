@@ -1,7 +1,7 @@
 // Where the direction arrows end and their labels go, in points from the centre of the view.
 
 import { toRadians } from '../geo/Angles'
-import { clamp } from './Mercator'
+import { clamp } from '../math/Clamp'
 import { offsetToScreen } from './Projection'
 
 const LENGTH_PER_VIEW_HEIGHT = 0.125

@@ -4,7 +4,8 @@
 
 import { toRadians, wrapLongitude } from '../geo/Angles'
 import { createLocalFrame } from '../geo/LocalFrame'
-import { clamp, offsetOf } from './Mercator'
+import { clamp } from '../math/Clamp'
+import { offsetOf } from './Mercator'
 import { chainMatrices, cornerOffsetsOf, mapMatrixOf } from './Projection'
 
 // Mercator's scale is infinite at a pole, so points beyond the map's edge borrow the scale here.

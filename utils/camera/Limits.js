@@ -2,7 +2,7 @@
 // overlay would then sit beside the map, so ours stay inside them.
 
 import { wrapBearing, wrapLongitude } from '../geo/Angles'
-import { clamp } from './Mercator'
+import { clamp } from '../math/Clamp'
 
 export const MIN_ZOOM = 2
 export const MAX_ZOOM = 20

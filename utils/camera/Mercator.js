@@ -2,14 +2,11 @@
 // east and north of latitude 0, longitude 0, so each runs from −0.5 to 0.5.
 
 import { toDegrees, toRadians, wrapLongitude } from '../geo/Angles'
+import { clamp } from '../math/Clamp'
 
 /** Where the square world ends. Points nearer to a pole are shown on this edge. */
 export const MAP_EDGE_LAT_DEG = 85.0511287798
 const WORLD_AT_ZOOM_0_PT = 256
-
-export function clamp(value, lowest, highest) {
-  return Math.min(highest, Math.max(lowest, value))
-}
 
 export function worldSizePtAt(zoom) {
   return WORLD_AT_ZOOM_0_PT * 2 ** zoom

@@ -3,8 +3,9 @@
 
 import { interpolateNumber, interpolateZoom } from 'd3-interpolate'
 import { wrapLongitude } from '../geo/Angles'
+import { clamp } from '../math/Clamp'
 import { limitCamera } from './Limits'
-import { clamp, offsetOf, pointAtOffset } from './Mercator'
+import { offsetOf, pointAtOffset } from './Mercator'
 import { slideBy, zoomAbout } from './Moves'
 
 const SHORTEST_FLIGHT_MS = 450

@@ -2,8 +2,9 @@
 // camera, with the ground that was under the fingers still under them.
 
 import { toRadians } from '../geo/Angles'
+import { clamp } from '../math/Clamp'
 import { limitCamera } from './Limits'
-import { clamp, fromWorld, pointAtOffset, worldSizePtAt } from './Mercator'
+import { fromWorld, pointAtOffset, worldSizePtAt } from './Mercator'
 import { offsetFacing, screenToOffset } from './Projection'
 
 /** Stops the world's top and bottom edges at the screen's, as Google does. */

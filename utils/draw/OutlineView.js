@@ -1,7 +1,7 @@
 import { metresPerPointAt } from '../camera/Ground'
 import { STREET_ZOOM } from '../camera/Limits'
+import { boundsOfRing } from '../geo/Bounds'
 import { createLocalFrame } from '../geo/LocalFrame'
-import { boundsOfRing } from '../shadow/Bounds'
 
 // Half of a small phone's width, which leaves room for the shadow.
 const SHOWN_SIZE_PT = 160

@@ -1,13 +1,13 @@
 // A heat map is made from a request `{period, point, structures, scene, bounds, metresPerPoint}`,
 // and keeps it, so that its legend and its figures always speak of what it shows.
 
-import { gridHoursInSteps } from '../heat/GridHours'
-import { buildGridInSteps } from '../heat/HeatGrid'
-import { sunHoursAt } from '../heat/PointHours'
-import { openSkyHours } from '../heat/SunSteps'
-import { boundsAround, boundsOverlap } from '../shadow/Bounds'
+import { boundsAround, boundsOverlap } from '../geo/Bounds'
 import { coverageAt } from '../shadow/Coverage'
 import { surfaceAt } from '../shadow/Surface'
+import { gridHoursInSteps } from '../sunHours/GridHours'
+import { buildGridInSteps } from '../sunHours/HeatGrid'
+import { sunHoursAt } from '../sunHours/PointHours'
+import { openSkyHours } from '../sunHours/SunSteps'
 import { buildAtlasInSteps } from './Atlas'
 import { traceBuildingsInSteps } from './Buildings'
 import { isSamePeriod, sunStepsOf } from './Period'

@@ -1,8 +1,8 @@
 // A period is the time that a heat map counts sunshine over: `{range, instant, timeZone,
 // customRange?}`, where `range` is one of the day's ranges, or 'year'.
 
-import { DAY_STEP_MINUTES, daySteps, openSkyHours, yearSteps } from '../heat/SunSteps'
 import { daylightOn } from '../sun/Daylight'
+import { DAY_STEP_MINUTES, daySteps, openSkyHours, yearSteps } from '../sunHours/SunSteps'
 import { instantAt, localPartsOf } from '../time/LocalDay'
 import { MINUTE_MS } from '../time/Minutes'
 

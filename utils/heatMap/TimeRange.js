@@ -1,6 +1,6 @@
 // The two ends of "between two times": `{fromMinute, toMinute}` on the wall clock.
 
-import { clamp } from '../camera/Mercator'
+import { clamp } from '../math/Clamp'
 
 export const CLOCK_MINUTES = 24 * 60
 export const NOTCH_MINUTES = 30

@@ -3,8 +3,9 @@
 // for the drawings. Past an area's cut edge buildings are missing, not absent, so a survey's prisms
 // cover only the ground inside its bounds.
 
+import { isBoxWithin } from '../geo/Bounds'
 import { polygonContains } from '../geo/Rings'
-import { isBoxWithin } from './Bounds'
+import { clamp } from '../math/Clamp'
 
 export const COVERAGE_RADIUS_M = 200
 
@@ -15,7 +16,7 @@ function hasWallWithin(ring, { x, y }, radiusM) {
     const offsetX = x - ring[from]
     const offsetY = y - ring[from + 1]
     const shareAlongWall = (offsetX * wallX + offsetY * wallY) / (wallX * wallX + wallY * wallY)
-    const share = Math.min(1, Math.max(0, shareAlongWall))
+    const share = clamp(shareAlongWall, 0, 1)
     if (Math.hypot(offsetX - share * wallX, offsetY - share * wallY) <= radiusM) return true
   }
   return false

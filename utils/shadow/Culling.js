@@ -1,6 +1,6 @@
 // Finds the few prisms whose shadows can reach a view, for the map, the heat maps and one point.
 
-import { boundsOverlap, gapBetweenM } from './Bounds'
+import { boundsOverlap, gapBetweenM } from '../geo/Bounds'
 import { prismsIn } from './Scene'
 import { MAX_SHADOW_M, shadowLengthM } from './ShadowRule'
 

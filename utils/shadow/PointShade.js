@@ -1,6 +1,6 @@
 // Whether one point is in shade, and whose: follow the line from the point towards the sun.
 
-import { boundsAround } from './Bounds'
+import { boundsAround } from '../geo/Bounds'
 import { createCuller } from './Culling'
 import { isSunUp, shadowLengthM, shadowOf } from './ShadowRule'
 import { surfaceAt } from './Surface'

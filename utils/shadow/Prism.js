@@ -1,5 +1,5 @@
+import { boundsOfRing } from '../geo/Bounds'
 import { signedAreaOf } from '../geo/Rings'
-import { boundsOfRing } from './Bounds'
 
 // The inner circle's radius over the outer's: 0.92 for a regular octagon, 0.71 for a square.
 const MIN_CROWN_ROUNDNESS = 0.8

@@ -2,9 +2,9 @@
 // groups, each with the box and the height that hold all its prisms, so that a search can pass
 // over a whole city block with one test.
 
+import { boundsOfBbox, boundsOverlap, EVERYWHERE } from '../geo/Bounds'
 import { createLocalFrame } from '../geo/LocalFrame'
 import { runToEnd } from '../jobs/Slices'
-import { boundsOfBbox, boundsOverlap, EVERYWHERE } from './Bounds'
 import { toPrism } from './Prism'
 
 // About a city block: tens of prisms to a group, and a thousand or so groups to a full scene.

@@ -1,10 +1,10 @@
 // What the user's structures do to a scene. A drawing adds a prism, an eraser (a drawing of height
 // 0) removes mapped casters, and a correction gives one mapped building another height.
 
+import { boundsOverlap, EVERYWHERE } from '../geo/Bounds'
 import { distanceBetweenM } from '../geo/Distance'
 import { innerPointOf } from '../geo/InnerPoint'
 import { centroidOf, polygonContains } from '../geo/Rings'
-import { boundsOverlap, EVERYWHERE } from './Bounds'
 import { toPrism } from './Prism'
 import { groupOf, prismsIn } from './Scene'
 

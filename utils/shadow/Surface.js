@@ -1,5 +1,5 @@
+import { boundsAround } from '../geo/Bounds'
 import { polygonContains } from '../geo/Rings'
-import { boundsAround } from './Bounds'
 import { prismsIn } from './Scene'
 
 export function isTree(prism) {

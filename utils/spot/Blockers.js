@@ -1,7 +1,7 @@
 // What takes a spot's sun, and how far the answer rests on heights that nobody measured.
 
 import { toDegrees, toRadians, wrapBearing } from '../geo/Angles'
-import { boundsAround, gapBetweenM } from '../shadow/Bounds'
+import { boundsAround, gapBetweenM } from '../geo/Bounds'
 import { toPrism } from '../shadow/Prism'
 import { groupOf } from '../shadow/Scene'
 import { floorHeightM, ownBuildingOf } from './Floors'

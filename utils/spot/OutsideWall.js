@@ -2,8 +2,9 @@
 // nearest wall that could have a window.
 
 import { toDegrees, wrapBearing } from '../geo/Angles'
+import { boundsAround } from '../geo/Bounds'
 import { polygonContains } from '../geo/Rings'
-import { boundsAround } from '../shadow/Bounds'
+import { clamp } from '../math/Clamp'
 import { prismsIn } from '../shadow/Scene'
 import { isTree, surfaceAt } from '../shadow/Surface'
 
@@ -23,7 +24,7 @@ function wallsOf(ring, local) {
     const alongX = (ring[to] - ring[from]) / lengthM
     const alongY = (ring[to + 1] - ring[from + 1]) / lengthM
     const nearestM = (local.x - ring[from]) * alongX + (local.y - ring[from + 1]) * alongY
-    const alongM = Math.min(lengthM - SILL_M, Math.max(SILL_M, nearestM))
+    const alongM = clamp(nearestM, SILL_M, lengthM - SILL_M)
     const x = ring[from] + alongX * alongM
     const y = ring[from + 1] + alongY * alongM
     // The open air is on a wall's right.

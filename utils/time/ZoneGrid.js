@@ -2,6 +2,7 @@
 // arrive already clipped to it.
 
 import { decode, encode } from '@googlemaps/polyline-codec'
+import { clamp } from '../math/Clamp'
 
 export const CELLS_A_SIDE = 512
 /** Corners are stored as whole steps from their cell's south-west corner. A step is under 20 m. */
@@ -15,7 +16,7 @@ const LAST_POSITION = CELLS_A_SIDE - 1e-9
 
 function positionAlong(angleDeg, limitDeg) {
   const position = ((angleDeg + limitDeg) / (2 * limitDeg)) * CELLS_A_SIDE
-  return Math.min(Math.max(position, 0), LAST_POSITION)
+  return clamp(position, 0, LAST_POSITION)
 }
 
 /** A point as `{x, y}`: how many cells it is east and north of the grid's corner. */

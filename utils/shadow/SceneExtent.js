@@ -14,7 +14,7 @@ const snap = (degrees) => Math.round(degrees * ORIGINS_PER_DEGREE) / ORIGINS_PER
  * The `{origin, bbox}` of the scene that holds every caster able to shade the ground within
  * `viewRadiusM` of a point. The origin depends on the point alone, and so does the point's answer.
  */
-export function regionAround(point, viewRadiusM) {
+export function sceneExtentAround(point, viewRadiusM) {
   const origin = { lat: snap(point.lat), lon: snap(point.lon) }
   const viewM = Math.max(1, Math.ceil(viewRadiusM / VIEW_STEP_M)) * VIEW_STEP_M
   return { origin, bbox: bboxAround(origin, MAX_OFFSET_M + viewM + MAX_SHADOW_M) }

@@ -1,7 +1,7 @@
 // Coverage for a whole grid. Most blocks of cells are clearly near data or clearly far from it, and
 // one look from the middle settles them. Only those on the data's edge are split and looked at again.
 
-import { isBoxWithin } from '../shadow/Bounds'
+import { isBoxWithin } from '../geo/Bounds'
 import { COVERAGE_RADIUS_M, hasPrismWithin } from '../shadow/Coverage'
 import { cellRangeOf } from './Cells'
 

@@ -2,7 +2,7 @@ import * as fc from 'fast-check'
 import { anyBetween } from '../../tests/support/bruteForce'
 import { bboxContains } from '../geo/Bbox'
 import { createLocalFrame } from '../geo/LocalFrame'
-import { regionAround } from './Region'
+import { sceneExtentAround } from './SceneExtent'
 
 test('holds all the ground within 2 km of the view, anywhere on Earth', () => {
   const anyPoint = fc.record({
@@ -13,7 +13,7 @@ test('holds all the ground within 2 km of the view, anywhere on Earth', () => {
     const farM = viewRadiusM + 2000
     const offset = { x: farM * Math.cos(angleRad), y: farM * Math.sin(angleRad) }
     const farthest = createLocalFrame(point).toLatLon(offset)
-    return bboxContains(regionAround(point, viewRadiusM).bbox, farthest)
+    return bboxContains(sceneExtentAround(point, viewRadiusM).bbox, farthest)
   }
   const anyRadiusM = fc.constantFrom(0, 1000, 1001, 3000)
   const anyAngleRad = anyBetween(0, 2 * Math.PI)
@@ -23,11 +23,11 @@ test('holds all the ground within 2 km of the view, anywhere on Earth', () => {
 test('a point keeps its origin at every zoom', () => {
   const point = { lat: 52.5188, lon: 13.3999 }
 
-  expect(regionAround(point, 4000).origin).toEqual(regionAround(point, 0).origin)
+  expect(sceneExtentAround(point, 4000).origin).toEqual(sceneExtentAround(point, 0).origin)
 })
 
-test('a short pan keeps the region', () => {
-  expect(regionAround({ lat: 52.521, lon: 13.402 }, 300)).toEqual(
-    regionAround({ lat: 52.5188, lon: 13.3999 }, 300)
+test('a short pan keeps the extent', () => {
+  expect(sceneExtentAround({ lat: 52.521, lon: 13.402 }, 300)).toEqual(
+    sceneExtentAround({ lat: 52.5188, lon: 13.3999 }, 300)
   )
 })

@@ -1,7 +1,7 @@
 // Upright boxes `{minX, minY, maxX, maxY}` in local metres.
 
-import { wrapBearing, wrapLongitude } from '../geo/Angles'
-import { middleOf } from '../geo/Bbox'
+import { wrapBearing, wrapLongitude } from './Angles'
+import { middleOf } from './Bbox'
 
 export const EVERYWHERE = { minX: -Infinity, minY: -Infinity, maxX: Infinity, maxY: Infinity }
 
