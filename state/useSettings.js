@@ -2,13 +2,13 @@ import { useMemo } from 'react'
 import { I18nextProvider } from 'react-i18next'
 import { chooseLanguage, createI18n } from '../localization/i18n'
 import { useServices } from './useServices'
-import { useStored, useStoredValue } from './useStored'
+import { useStoredField, useStoredUpdate } from './useStored'
 
 /** Gives the app the chosen language or, until there is one, the device's. */
 export function LanguageProvider({ children }) {
   const { device } = useServices()
   const { languageCodes } = device.usePreferences()
-  const language = chooseLanguage([useStoredValue('settings').language, ...languageCodes])
+  const language = chooseLanguage([useStoredField('settings', 'language'), ...languageCodes])
   const i18n = useMemo(() => createI18n(language), [language])
   return <I18nextProvider i18n={i18n}>{children}</I18nextProvider>
 }
@@ -17,10 +17,10 @@ export function LanguageProvider({ children }) {
 export function useSettings() {
   const { device } = useServices()
   const preferences = device.usePreferences()
-  const [stored, update] = useStored('settings')
+  const update = useStoredUpdate('settings')
   return {
-    units: stored.units ?? preferences.units,
-    language: stored.language ?? null,
+    units: useStoredField('settings', 'units') ?? preferences.units,
+    language: useStoredField('settings', 'language') ?? null,
     changeSettings: (fields) => update((settings) => ({ ...settings, ...fields })),
   }
 }

@@ -32,14 +32,17 @@ export function useStoredValue(name) {
   return useSyncExternalStore(store.subscribe, () => store.get(name))
 }
 
-/**
- * `[value, update]` for a record. `update(current => next)` resolves with whether it was saved,
- * and tells the user why not.
- */
-export function useStored(name) {
+/** One field of a record. A change to its other fields renders nothing. */
+export function useStoredField(name, field) {
+  const store = useStore()
+  return useSyncExternalStore(store.subscribe, () => store.get(name)[field])
+}
+
+/** `update(current => next)` resolves with whether it was saved, and tells the user why not. */
+export function useStoredUpdate(name) {
   const { t } = useTranslation('storage')
   const store = useStore()
-  const update = useCallback(
+  return useCallback(
     async (change) => {
       const status = await store.update(name, change)
       if (status !== 'ok') showError(t(`notSaved.${name}`), t(`reason.${status}`))
@@ -47,7 +50,11 @@ export function useStored(name) {
     },
     [store, name, t]
   )
-  return [useStoredValue(name), update]
+}
+
+/** `[value, update]` for a record. */
+export function useStored(name) {
+  return [useStoredValue(name), useStoredUpdate(name)]
 }
 
 /** Tells the user, once a launch, when something stored didn't open whole. */

@@ -1,7 +1,7 @@
 import { useCallback, useEffect } from 'react'
 import { useSheetStack } from './useSheet'
 import { useStore, useStoredValue } from './useStored'
-import { useViewedTime } from './useViewedTime'
+import { useIsLive } from './useViewedTime'
 
 const TIPS = ['timeline', 'longPress', 'report']
 
@@ -9,7 +9,7 @@ const TIPS = ['timeline', 'longPress', 'report']
 export function useTip() {
   const store = useStore()
   const { seenTips = [] } = useStoredValue('settings')
-  const { isLive } = useViewedTime()
+  const isLive = useIsLive()
   const openSheets = useSheetStack().map((sheet) => sheet.name)
 
   const markSeen = useCallback(

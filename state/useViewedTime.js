@@ -12,6 +12,7 @@ import { useViewedZone } from './useViewedZone'
 import { useViewState } from './useViewState'
 
 const TimeContext = createContext(null)
+const IsLiveContext = createContext(true)
 const DayContext = createContext(null)
 const ActionsContext = createContext(null)
 
@@ -74,8 +75,7 @@ export function ViewedTimeProvider({ children }) {
 
   const [chosen, choose] = useChosenInstant(onlyDay, timeZone)
   const instant = chosen ?? now
-  const isLive = chosen === null
-  const time = useMemo(() => ({ instant, isLive, now }), [instant, isLive, now])
+  const time = useMemo(() => ({ instant, now }), [instant, now])
   const actions = useActions(instant, choose)
 
   const viewedDay = useLocalDay(instant, timeZone)
@@ -95,14 +95,19 @@ export function ViewedTimeProvider({ children }) {
   return (
     <ActionsContext value={actions}>
       <DayContext value={day}>
-        <TimeContext value={time}>{children}</TimeContext>
+        <IsLiveContext value={chosen === null}>
+          <TimeContext value={time}>{children}</TimeContext>
+        </IsLiveContext>
       </DayContext>
     </ActionsContext>
   )
 }
 
-/** `{instant, isLive, now}`, in whole minutes. It changes with every minute of a scrub. */
+/** `{instant, now}`, in whole minutes. It changes with every minute of a scrub. */
 export const useViewedTime = () => useContext(TimeContext)
+
+/** Whether the map follows the clock. */
+export const useIsLive = () => useContext(IsLiveContext)
 
 /**
  * `{dayStart, dayEnd, point, timeZone, isZoneApproximate, daylight, isToday, onlyDay}` for the map's

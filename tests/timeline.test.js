@@ -2,8 +2,6 @@ import { act, screen } from '@testing-library/react-native'
 import { Dimensions } from 'react-native'
 import { bandColors } from '../components/theme'
 import { BERLIN } from '../dev/location.fake'
-import FakeMapView from '../dev/MapView.fake'
-import MapToolbar from '../screens/home/MapToolbar'
 import { toRadians } from '../utils/geo/Angles'
 import { MINUTE_MS } from '../utils/time/Minutes'
 import { readBadge } from './support/badge'
@@ -157,20 +155,4 @@ test('an app that was left on Now opens on the new present', async () => {
   await renderApp({ now: '2027-06-21T18:00:00+02:00', casters: [], storage: services.storage })
 
   expect(readClock()).toMatch(/^18:00/)
-})
-
-test.each([
-  ['toolbar', MapToolbar],
-  ['map view', FakeMapView],
-])('scrubbing does not re-render the %s', async (name, Component) => {
-  // A render hands its first child a new props object.
-  const renderedProps = () => screen.UNSAFE_getByType(Component).children[0].props
-  await renderApp({ casters: [MAST] })
-  // The very first scrub also puts away its tip.
-  await dragTimelineLeft(10)
-  const before = renderedProps()
-
-  await dragTimelineLeft(60)
-
-  expect(renderedProps() === before).toBe(true)
 })

@@ -29,8 +29,15 @@ function collectComplaints(page) {
  * @param {object} [options]
  * @param {'large' | 'small'} [options.size]
  * @param {object} [options.choices] the dev menu's choices; the clock is on 21 June unless told
+ * @param {Function} [options.prepare] gets the page before the app loads
  */
-async function openApp({ size = 'large', locale = 'en-GB', choices = {}, pixelRatio = 1 } = {}) {
+async function openApp({
+  size = 'large',
+  locale = 'en-GB',
+  choices = {},
+  pixelRatio = 1,
+  prepare,
+} = {}) {
   const browser = await chromium.launch({
     executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
     args: ['--disable-background-networking', '--enable-unsafe-swiftshader'],
@@ -47,6 +54,7 @@ async function openApp({ size = 'large', locale = 'en-GB', choices = {}, pixelRa
     (text) => localStorage.setItem('SHADEHOUR_DEV::CHOICES', text),
     JSON.stringify({ clock: 'summer', ...choices })
   )
+  await prepare?.(page)
   await page.goto(APP_URL, { timeout: LOAD_LIMIT_MS })
 
   return {

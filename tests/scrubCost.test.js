@@ -1,0 +1,44 @@
+// What a scrub and a pan may cost, in renders and in Skia objects.
+
+import { screen } from '@testing-library/react-native'
+import { BERLIN } from '../dev/location.fake'
+import FakeMapView from '../dev/MapView.fake'
+import MapControls from '../screens/home/MapControls'
+import MapToolbar from '../screens/home/MapToolbar'
+import TipBanner from '../screens/home/TipBanner'
+import MapLayers from '../screens/map/MapLayers'
+import MapScreen from '../screens/MapScreen'
+import DaylightReadout from '../screens/time/DaylightReadout'
+import NowButton from '../screens/time/NowButton'
+import { boxCaster } from './support/casters'
+import { renderApp } from './support/renderApp'
+import { dragTimelineLeft } from './support/viewedTime'
+
+const MAST = boxCaster({ center: BERLIN, widthM: 6, depthM: 6, heightM: 200 })
+
+/** The names of those of the components that render during the action. */
+async function renderedDuring(action, components) {
+  // A render hands its first child a new props object.
+  const childPropsOf = (Component) => screen.UNSAFE_getByType(Component).children[0].props
+  const before = components.map(childPropsOf)
+  await action()
+  return components
+    .filter((Component, index) => childPropsOf(Component) !== before[index])
+    .map(({ name }) => name)
+}
+
+const scrubAnHour = () => dragTimelineLeft(60)
+
+test('not even the first scrub re-renders the map or its controls', async () => {
+  const parts = [MapScreen, MapLayers, FakeMapView, MapControls, MapToolbar, DaylightReadout]
+  await renderApp({ casters: [MAST] })
+
+  expect(await renderedDuring(scrubAnHour, parts)).toEqual([])
+})
+
+test('once the map has left the present, a scrub re-renders neither Now nor the tip', async () => {
+  await renderApp({ casters: [MAST] })
+  await scrubAnHour()
+
+  expect(await renderedDuring(scrubAnHour, [NowButton, TipBanner])).toEqual([])
+})
