@@ -1,8 +1,9 @@
 // The rules for a drawn outline: a list of `{lat, lon}` corners, closed from the last to the first.
 
+import { boundsOfRing, boundsOverlap, widenBounds } from '../geo/Bounds'
 import { distanceBetweenM } from '../geo/Distance'
 import { createLocalFrame } from '../geo/LocalFrame'
-import { signedAreaOf } from '../geo/Rings'
+import { ringOf, signedAreaOf } from '../geo/Rings'
 
 export const MIN_CORNERS = 3
 export const MAX_CORNERS = 50
@@ -31,12 +32,19 @@ function reachesLineOf(edge, [from, to]) {
   return sideOf(edge, from) !== sideOf(edge, to)
 }
 
+function edgesMeet(first, second) {
+  // Two edges that are almost in line can each touch the other's line from far apart.
+  const aroundFirst = widenBounds(boundsOfRing(ringOf(first)), TOUCH_M)
+  if (!boundsOverlap(aroundFirst, boundsOfRing(ringOf(second)))) return false
+  return reachesLineOf(first, second) && reachesLineOf(second, first)
+}
+
 /** Whether two edges cross or touch, other than neighbours at the corner that they share. */
 function crossesItself(corners) {
   const edges = edgesBetween(corners)
   return edges.some((edge, index) => {
     const laterEdges = index === 0 ? edges.slice(2, -1) : edges.slice(index + 2)
-    return laterEdges.some((other) => reachesLineOf(edge, other) && reachesLineOf(other, edge))
+    return laterEdges.some((other) => edgesMeet(edge, other))
   })
 }
 
@@ -47,7 +55,7 @@ export function faultOfOutline(vertices) {
 
   const corners = vertices.map(createLocalFrame(vertices[0]).toLocal)
   if (crossesItself(corners)) return 'crossesItself'
-  const areaM2 = Math.abs(signedAreaOf(corners.flatMap(({ x, y }) => [x, y])))
+  const areaM2 = Math.abs(signedAreaOf(ringOf(corners)))
   return areaM2 < MIN_AREA_M2 ? 'noArea' : null
 }
 

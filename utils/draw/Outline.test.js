@@ -45,6 +45,17 @@ describe('faultOfOutline', () => {
     expect(faultOfOutline(outline(corners))).toBe(fault)
   })
 
+  test('accepts a U whose arms end almost on one line', () => {
+    const anyEndM = fc.integer({ min: 29970, max: 30030 }).map((millimetres) => millimetres / 1000)
+    const isAccepted = (a, b, c, d) =>
+      faultOfOutline(outline(`0,0 30,0 30,${a} 20,${b} 20,10 10,10 10,${c} 0,${d}`)) === null
+
+    fc.assert(fc.property(anyEndM, anyEndM, anyEndM, anyEndM, isAccepted), {
+      seed: 4,
+      numRuns: 2000,
+    })
+  })
+
   test('accepts a square across longitude 180', () => {
     const corners = outline('-10,0 10,0 10,20 -10,20', { lat: -16.8, lon: 180 })
     expect(faultOfOutline(corners)).toBeNull()

@@ -13,6 +13,10 @@ export function boundsAround({ x, y }, radiusM) {
   return { minX: x - radiusM, minY: y - radiusM, maxX: x + radiusM, maxY: y + radiusM }
 }
 
+export function widenBounds({ minX, minY, maxX, maxY }, marginM) {
+  return { minX: minX - marginM, minY: minY - marginM, maxX: maxX + marginM, maxY: maxY + marginM }
+}
+
 export function boundsOfRing(ring) {
   const bounds = { minX: Infinity, minY: Infinity, maxX: -Infinity, maxY: -Infinity }
   for (let at = 0; at < ring.length; at += 2) {

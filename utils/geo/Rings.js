@@ -1,6 +1,13 @@
 // Plane geometry on rings. A ring is a flat array [x0, y0, x1, y1, …] that does not repeat its
 // first corner. A polygon is an array of rings: the outline, then its holes.
 
+import { clamp } from '../math/Clamp'
+
+/** A list of `{x, y}` corners as a ring. */
+export function ringOf(corners) {
+  return corners.flatMap(({ x, y }) => [x, y])
+}
+
 /** The ring's area: positive when it runs anticlockwise, negative when clockwise. */
 export function signedAreaOf(ring) {
   let twiceArea = 0
@@ -54,4 +61,23 @@ export function polygonContains(rings, x, y) {
     if (ringContains(rings[hole], x, y)) return false
   }
   return true
+}
+
+/** How far a point is from the nearest of a polygon's edges, or 0 if it is inside. */
+export function distanceToPolygon(rings, x, y) {
+  if (polygonContains(rings, x, y)) return 0
+  let nearest = Infinity
+  for (const ring of rings) {
+    for (let to = 0, from = ring.length - 2; to < ring.length; from = to, to += 2) {
+      const edgeX = ring[to] - ring[from]
+      const edgeY = ring[to + 1] - ring[from + 1]
+      const offsetX = x - ring[from]
+      const offsetY = y - ring[from + 1]
+      const shareAlongLine = (offsetX * edgeX + offsetY * edgeY) / (edgeX * edgeX + edgeY * edgeY)
+      const share = clamp(shareAlongLine, 0, 1)
+      const distance = Math.hypot(offsetX - share * edgeX, offsetY - share * edgeY)
+      if (distance < nearest) nearest = distance
+    }
+  }
+  return nearest
 }

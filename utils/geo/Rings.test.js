@@ -1,4 +1,4 @@
-import { centroidOf, polygonContains, signedAreaOf } from './Rings'
+import { centroidOf, distanceToPolygon, polygonContains, signedAreaOf } from './Rings'
 
 const SQUARE = [0, 0, 10, 0, 10, 10, 0, 10]
 const COURTYARD = [1, 1, 1, 6, 5, 6, 5, 1]
@@ -22,4 +22,17 @@ test.each([
   ['outside, level with a corner', -1, 10, false],
 ])('a point %s is inside: %d, %d → %s', (_, x, y, isInside) => {
   expect(polygonContains([SQUARE, COURTYARD], x, y)).toBe(isInside)
+})
+
+test.each([
+  ['beside an edge', 7, 17, 4],
+  ['beyond a corner', 5, 13, 14],
+  ['in the courtyard', 2, 3, 3],
+  ['between the walls', 0, 8, 8],
+])('a point %s is %d from the polygon', (_, distance, x, y) => {
+  expect(distanceToPolygon([SQUARE, COURTYARD], x, y)).toBeCloseTo(distance)
+})
+
+test('a repeated corner does not spoil a distance', () => {
+  expect(distanceToPolygon([[0, 0, ...SQUARE]], -3, -4)).toBe(5)
 })

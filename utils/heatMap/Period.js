@@ -1,7 +1,6 @@
 // A period is the time that a heat map counts sunshine over: `{range, instant, timeZone,
 // customRange?}`, where `range` is one of the day's ranges, or 'year'.
 
-import { daylightOn } from '../sun/Daylight'
 import { DAY_STEP_MINUTES, daySteps, openSkyHours, yearSteps } from '../sunHours/SunSteps'
 import { instantAt, localPartsOf } from '../time/LocalDay'
 import { MINUTE_MS } from '../time/Minutes'
@@ -38,7 +37,7 @@ export function sunStepsOf(period, point) {
 
 /** Why a period has no sun to count, 'afterSunset' or 'noDaylight', or null when it has some. */
 export function whySunless(period, point) {
-  if (period.range === 'year' || openSkyHours(sunStepsOf(period, point)) > 0) return null
-  const { isDownAllDay } = daylightOn(period.instant, point, period.timeZone)
-  return period.range === 'nowToSunset' && !isDownAllDay ? 'afterSunset' : 'noDaylight'
+  const hasSunIn = (range) => openSkyHours(sunStepsOf({ ...period, range }, point)) > 0
+  if (period.range === 'year' || hasSunIn(period.range)) return null
+  return period.range === 'nowToSunset' && hasSunIn('fullDay') ? 'afterSunset' : 'noDaylight'
 }

@@ -44,6 +44,11 @@ describe('whySunless', () => {
     expect(whySunless(periodAt('nowToSunset', midsummer('23:58')), OSLO)).toBe('afterSunset')
   })
 
+  test('does not speak of a sunset on a morning when only the sun’s rim will rise', () => {
+    const morning = Date.parse('2027-11-26T08:00+01:00')
+    expect(whySunless(periodAt('nowToSunset', morning), TROMSO)).toBe('noDaylight')
+  })
+
   test('does not speak of a sunset in the polar night', () => {
     expect(whySunless(periodAt('nowToSunset', MIDWINTER_NOON), TROMSO)).toBe('noDaylight')
   })

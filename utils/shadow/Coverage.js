@@ -4,28 +4,13 @@
 // cover only the ground inside its bounds.
 
 import { isBoxWithin } from '../geo/Bounds'
-import { polygonContains } from '../geo/Rings'
-import { clamp } from '../math/Clamp'
+import { distanceToPolygon } from '../geo/Rings'
 
 export const COVERAGE_RADIUS_M = 200
 
-function hasWallWithin(ring, { x, y }, radiusM) {
-  for (let to = 0, from = ring.length - 2; to < ring.length; from = to, to += 2) {
-    const wallX = ring[to] - ring[from]
-    const wallY = ring[to + 1] - ring[from + 1]
-    const offsetX = x - ring[from]
-    const offsetY = y - ring[from + 1]
-    const shareAlongWall = (offsetX * wallX + offsetY * wallY) / (wallX * wallX + wallY * wallY)
-    const share = clamp(shareAlongWall, 0, 1)
-    if (Math.hypot(offsetX - share * wallX, offsetY - share * wallY) <= radiusM) return true
-  }
-  return false
-}
-
 function isPrismWithin(prism, local, radiusM) {
   if (!isBoxWithin(prism, local, radiusM)) return false
-  if (prism.rings.some((ring) => hasWallWithin(ring, local, radiusM))) return true
-  return polygonContains(prism.rings, local.x, local.y)
+  return distanceToPolygon(prism.rings, local.x, local.y) <= radiusM
 }
 
 /** Whether any prism of these groups stands within `radiusM` of a local point. */

@@ -5,6 +5,9 @@ import { createCuller } from './Culling'
 import { isSunUp, shadowLengthM, shadowOf } from './ShadowRule'
 import { surfaceAt } from './Surface'
 
+// Culling may drop a prism that only grazes its view, so a point's view is a little wider than it.
+const VIEW_RADIUS_M = 0.001
+
 /** How far towards the sun from (x, y) the ring's first shaded wall is; Infinity if none is. */
 export function distanceToWallM(ring, x, y, shadow) {
   const { x: alongX, y: alongY } = shadow
@@ -39,7 +42,7 @@ export function createBlockerLookup(scene, point) {
   const levelM = Math.max(surface.heightM, point.aboveGroundM ?? 0)
   const isUnderTree = surface.tree !== null && surface.tree.heightM > levelM
   const { x, y } = scene.frame.toLocal(point)
-  const prismsThatShade = createCuller(scene, boundsAround({ x, y }, 0))
+  const prismsThatShade = createCuller(scene, boundsAround({ x, y }, VIEW_RADIUS_M))
 
   return (sun) => {
     if (!isSunUp(sun)) return null

@@ -79,6 +79,25 @@ test.each([
   expect(blockerAt([caster], { azimuthDeg, elevationDeg: 45 })).toBe(caster)
 })
 
+test.each([
+  [0, 1e-4],
+  [180, -1e-4],
+])(
+  'a sun at exactly %d° does not shine along a wall that two houses share',
+  (azimuthDeg, stepDeg) => {
+    const { lat, lon } = PARIS
+    const sharedWall = [
+      [lon, lat + stepDeg],
+      [lon, lat + 2 * stepDeg],
+    ]
+    const houses = [-stepDeg, stepDeg].map((eastDeg) => ({
+      ...box({ heightM: 50 }),
+      footprint: [[...sharedWall, [lon + eastDeg, lat + stepDeg], sharedWall[0]]],
+    }))
+    expect(blockerAt(houses, { azimuthDeg, elevationDeg: 45 })).not.toBeNull()
+  }
+)
+
 test('names the nearest of several casters that hide the sun', () => {
   const far = box({ northM: -40, heightM: 100 })
   const near = box({ northM: -10 })

@@ -1,7 +1,7 @@
 // What takes a spot's sun, and how far the answer rests on heights that nobody measured.
 
 import { toDegrees, toRadians, wrapBearing } from '../geo/Angles'
-import { boundsAround, gapBetweenM } from '../geo/Bounds'
+import { distanceToPolygon } from '../geo/Rings'
 import { toPrism } from '../shadow/Prism'
 import { groupOf } from '../shadow/Scene'
 import { floorHeightM, ownBuildingOf } from './Floors'
@@ -33,7 +33,7 @@ function placementOf(caster, spot) {
  */
 export function mainBlockersOf(spot, day) {
   const { frame } = spot.scene
-  const spotBounds = boundsAround(frame.toLocal(spot.point), 0)
+  const { x, y } = frame.toLocal(spot.point)
   return [...day.sunsByBlocker]
     .sort(([, a], [, b]) => b.length - a.length)
     .slice(0, LISTED_BLOCKER_COUNT)
@@ -41,7 +41,7 @@ export function mainBlockersOf(spot, day) {
       caster,
       minutes: suns.length,
       bearingDeg: meanAzimuthDeg(suns),
-      distanceM: gapBetweenM(toPrism(caster, frame), spotBounds),
+      distanceM: distanceToPolygon(toPrism(caster, frame).rings, x, y),
       placement: placementOf(caster, spot),
     }))
 }

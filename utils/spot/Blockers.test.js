@@ -19,6 +19,15 @@ test('a blocker is placed by its bearing and distance', () => {
   ])
 })
 
+test('a blocker’s distance is to its walls, not to the box around them', () => {
+  const court = polygonCaster({
+    center: BALCONY,
+    corners: boxCorners({ widthM: 80, depthM: 80 }),
+    holes: [boxCorners({ widthM: 60, depthM: 60 })],
+  })
+  expect(blockersOn('2027-12-21', spotAmong([court]))[0].distanceM).toBeCloseTo(30)
+})
+
 test('the blocker that takes the most sun comes first', () => {
   const mast = boxCaster({
     center: BALCONY,

@@ -30,12 +30,19 @@ function utcDateOf(instant, timeZone) {
   return Date.UTC(year, month - 1, day)
 }
 
+function dayOnDate(utcDate, timeZone) {
+  // Not moment's startOf('day'), which picks the second of Havana's two midnights.
+  const startOf = (date) => instantAt(localPartsOf(date, 'UTC'), timeZone)
+  return { dayStart: startOf(utcDate), dayEnd: startOf(utcDate + DAY_MS) }
+}
+
 /** The local day that holds an instant. `dayEnd` is the next day's first instant. */
 export function localDayOf(instant, timeZone) {
-  // Not moment's startOf('day'), which picks the second of Havana's two midnights.
-  const startOf = (utcDate) => instantAt(localPartsOf(utcDate, 'UTC'), timeZone)
   const date = utcDateOf(instant, timeZone)
-  return { dayStart: startOf(date), dayEnd: startOf(date + DAY_MS) }
+  const day = dayOnDate(date, timeZone)
+  if (isWithinDay(instant, day)) return day
+  // Clocks can change across midnight: until 2010, Newfoundland's went back from 00:01 to 23:01.
+  return dayOnDate(instant < day.dayStart ? date - DAY_MS : date + DAY_MS, timeZone)
 }
 
 /** How many dates later on the calendar `instant` falls than `reference`: −1 for the day before. */

@@ -1,5 +1,12 @@
 import reference from '../../tests/fixtures/reference/sun-days.json'
-import { instantAt, localDayOf, localPartsOf, moveIntoDay, moveToDate } from './LocalDay'
+import {
+  instantAt,
+  isWithinDay,
+  localDayOf,
+  localPartsOf,
+  moveIntoDay,
+  moveToDate,
+} from './LocalDay'
 import { MINUTE_MS } from './Minutes'
 
 const PARIS = 'Europe/Paris'
@@ -30,6 +37,13 @@ test('a day with two midnights starts at the first', () => {
   const { dayStart } = localDayOf(at('2027-11-07T12:00-05:00'), 'America/Havana')
 
   expect(dayStart).toBe(at('2027-11-07T00:00-04:00'))
+})
+
+test.each([
+  ['back', '2010-11-06T23:30-03:30', 'America/St_Johns'],
+  ['forward', '1919-03-31T00:45-04:00', 'America/Toronto'],
+])('an instant lies in its day when the clocks go %s across midnight', (_, time, timeZone) => {
+  expect(isWithinDay(at(time), localDayOf(at(time), timeZone))).toBe(true)
 })
 
 test("an evening in Los Angeles is the next afternoon on Sydney's calendar", () => {
