@@ -8,20 +8,7 @@ export const NAME_REACH_M = 150
 const HOUSE_REACH_M = 40
 const NEAR_TOWN_M = 50000
 
-const NUMBER_FIRST_COUNTRIES = [
-  'AU',
-  'CA',
-  'FR',
-  'GB',
-  'IE',
-  'IN',
-  'LU',
-  'MC',
-  'NZ',
-  'SG',
-  'US',
-  'ZA',
-]
+const NUMBER_FIRST_COUNTRIES = 'AU CA FR GB IE IN LU MC NZ SG US ZA'.split(' ')
 
 /** A street or spot's name, with the house number on the side where its country writes it. */
 export function labelOf({ entry, house }, country) {

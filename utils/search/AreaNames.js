@@ -7,9 +7,9 @@ import { MATCH_POINTS } from './Ranking'
 
 const MAX_MATCHES = 60
 const MAX_HOUSES_A_STREET = 5
-const HOUSE_NUMBER = /^[\d ]+(?:[a-z]|bis|ter)?$/
-
-const startsWithDigit = (word) => /^\d/.test(word)
+// A word that can be a house number or a piece of one, as in "6 b" and "25 bis".
+const NUMBER_WORD = /^\d*(?:[a-z]|bis|ter)?$/
+const ORDINAL_ENDING = /(?:st|nd|rd|th)$/
 
 /** "6 B" and "6b" are one number, while "1-3" and "13" are two. */
 function plainNumber(number) {
@@ -52,31 +52,63 @@ export function* indexAreaNames({ addresses, spots }) {
   )
 }
 
-/** The typed words that the name does not account for. Each of its words takes at most one. */
-function wordsBeyond(folded, words) {
-  const beyond = [...words]
+/** The 21 of "21 212th Street" does not start the street's name, but "212 Street" is that name. */
+function standsFor(word, nameWord) {
+  if (!hasWordStarting(nameWord, word)) return false
+  return /\D/.test(word) || word === nameWord.replace(ORDINAL_ENDING, '')
+}
+
+/** Divides typed words into those of a name, one for each of its own at most, and the others. */
+function divideWords(words, folded) {
+  const nameWords = []
+  const otherWords = [...words]
   for (const nameWord of folded.split(' ')) {
-    // The 21 of "21 212th Street" is a house number, not the start of the street's name.
-    const fits = (word) => (/^\d+$/.test(word) ? word === nameWord : nameWord.startsWith(word))
-    const index = beyond.findIndex(fits)
-    if (index >= 0) beyond.splice(index, 1)
+    const word = otherWords.includes(nameWord)
+      ? nameWord
+      : otherWords.find((other) => standsFor(other, nameWord))
+    if (!word) continue
+    nameWords.push(word)
+    otherWords.splice(otherWords.lastIndexOf(word), 1)
   }
-  return beyond
+  return { nameWords, otherWords }
+}
+
+const isHouseNumber = (words) =>
+  /^\d/.test(words[0]) && words.every((word) => NUMBER_WORD.test(word))
+
+/** The entries whose names take the most words, leaving none or a street's house number. */
+function bestFitsOf(entries, words) {
+  // One word that the name must have rules out nearly all of them quickly.
+  const keyWord = words.find((word) => !NUMBER_WORD.test(word)) ?? words[words.length - 1]
+  const fitsByWordsLeft = words.map(() => [])
+  for (const entry of entries.filter(({ folded }) => folded.includes(keyWord))) {
+    if (fitsByWordsLeft[0].length === MAX_MATCHES) break
+    if (!hasWordStarting(entry.folded, keyWord)) continue
+    const { nameWords, otherWords } = divideWords(words, entry.folded)
+    const isAddress = entry.kind === 'street' && nameWords.length > 0 && isHouseNumber(otherWords)
+    if (otherWords.length === 0 || isAddress) {
+      fitsByWordsLeft[otherWords.length].push({ entry, nameWords, numberWords: otherWords })
+    }
+  }
+  return fitsByWordsLeft.find((fits) => fits.length > 0) ?? []
 }
 
 function matchPointsOf(folded, nameWords) {
-  const typed = nameWords.join(' ')
-  if (folded === typed) return MATCH_POINTS.ownName.whole
-  return folded.startsWith(typed) ? MATCH_POINTS.ownName.start : MATCH_POINTS.laterWord.start
+  if (folded === nameWords.join(' ')) return MATCH_POINTS.ownName.whole
+  return folded.startsWith(nameWords[0]) ? MATCH_POINTS.ownName.start : MATCH_POINTS.laterWord.start
 }
 
 /** The houses whose number starts as typed, the lowest first and each number once. */
 function housesNumbered(houses, numberWords) {
+  if (numberWords.length === 0) return []
   const typed = plainNumber(numberWords.join(' '))
   // Its first digits are far cheaper to check than a whole number.
   const [digits] = /^\d+/.exec(typed)
-  return houses
-    .filter(({ number }) => number.startsWith(digits) && plainNumber(number).startsWith(typed))
+  const alike = houses.filter(({ number }) => number.startsWith(digits))
+  const found = alike.filter(({ number }) => plainNumber(number).startsWith(typed))
+  // What follows the number may be a staircase, a flat or a postcode.
+  if (found.length === 0) return housesNumbered(alike, numberWords.slice(0, -1))
+  return found
     .sort(
       (first, second) =>
         parseInt(first.number, 10) - parseInt(second.number, 10) ||
@@ -86,38 +118,16 @@ function housesNumbered(houses, numberWords) {
     .slice(0, MAX_HOUSES_A_STREET)
 }
 
-function matchEntry(entry, words, saysWhere) {
-  const beyond = wordsBeyond(entry.folded, words)
-  const matchPoints = matchPointsOf(
-    entry.folded,
-    words.filter((word) => !beyond.includes(word))
-  )
-  if (beyond.every(saysWhere)) return [{ entry, matchPoints }]
-
-  // A lone letter belongs to the number, as in "6 b", though Berlin starts with it too.
-  const numberWords = beyond.filter((word) => word.length === 1 || !saysWhere(word))
-  if (entry.kind !== 'street' || !startsWithDigit(numberWords[0])) return []
-  const houses = housesNumbered(entry.houses, numberWords)
-  if (houses.length > 0) return houses.map((house) => ({ entry, house, matchPoints }))
-  // The street is still the best answer for a number that the data lacks.
-  return HOUSE_NUMBER.test(numberWords.join(' ')) ? [{ entry, matchPoints }] : []
-}
-
-/**
- * The `{entry, house?, matchPoints}` that folded words could mean, with the number on either side.
- * @param {Function} saysWhere tells the words that name the area's town, region or country
- */
-export function matchAreaNames(entries, words, saysWhere) {
-  const endsNumber = (index) => index > 0 && HOUSE_NUMBER.test(words[index - 1] + words[index])
-  const plainWords = words.filter(
-    (word, index) => word.length > 1 && !startsWithDigit(word) && !endsNumber(index)
-  )
-  // One word that the name must have rules out nearly all of them quickly.
-  const keyWord = plainWords.find((word) => !saysWhere(word)) ?? plainWords[0] ?? words[0]
+/** Each `{entry, house?, nameWords, matchPoints}` that folded words could mean, in any order. */
+export function matchAreaNames(entries, words) {
   const matches = []
-  for (const entry of entries.filter(({ folded }) => folded.includes(keyWord))) {
+  for (const { entry, nameWords, numberWords } of bestFitsOf(entries, words)) {
     if (matches.length >= MAX_MATCHES) break
-    if (hasWordStarting(entry.folded, keyWord)) matches.push(...matchEntry(entry, words, saysWhere))
+    const match = { entry, nameWords, matchPoints: matchPointsOf(entry.folded, nameWords) }
+    const houses = housesNumbered(entry.houses, numberWords)
+    matches.push(...houses.map((house) => ({ ...match, house })))
+    // The street is still the best answer for a number that the data lacks.
+    if (houses.length === 0) matches.push(match)
   }
   return matches
 }

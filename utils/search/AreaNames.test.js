@@ -2,11 +2,11 @@ import { runToEnd } from '../jobs/Slices'
 import { indexAreaNames, matchAreaNames } from './AreaNames'
 import { wordsOf } from './Folding'
 
-/** The house numbers that the text finds on a street in Berlin. */
+/** The house numbers that the text finds on a street. */
 function numbersFound(text, street, numbers) {
   const addresses = numbers.map((number) => ({ street, number, lat: 0, lon: 0 }))
   const entries = runToEnd(indexAreaNames({ addresses, spots: [] }))
-  const matches = matchAreaNames(entries, wordsOf(text), (word) => 'berlin'.startsWith(word))
+  const matches = matchAreaNames(entries, wordsOf(text))
   return matches.map(({ house }) => house?.number)
 }
 
@@ -36,4 +36,16 @@ test('13 is not the house numbered 1-3', () => {
 
 test('"bis" after the number belongs to it', () => {
   expect(numbersFound('25 bis rue Haute', 'Rue Haute', ['25', '25 bis'])).toEqual(['25 bis'])
+})
+
+test.each(['Ufer 5 A 12', 'Ufer 5 10117', '5 Ufer #4'])('"%s" is still the house', (text) => {
+  expect(numbersFound(text, 'Ufer', ['4', '5', '12'])).toEqual(['5'])
+})
+
+test('a numbered street needs no "th"', () => {
+  expect(numbersFound('89-12 89 Ave', '89th Avenue', ['12', '89-12'])).toEqual(['89-12'])
+})
+
+test('a house number does not stand for another numbered street', () => {
+  expect(numbersFound('89-12 212th St', '89th Street', ['12', '89-12'])).toEqual([])
 })

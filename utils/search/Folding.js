@@ -5,6 +5,8 @@ const MARKS = /[\u0300-\u036f]|[\u0591-\u05bd]|[\u064b-\u065f]/g
 const APOSTROPHES = /[`´‘’ʻʼʾʿ]/g
 // Every ASCII sign, and the Latin-1, general and East Asian punctuation.
 const SEPARATORS = /[\s!-/:-@[-`{-¿\u2000-\u206f\u3000-\u3002\u30fb]+/g
+// Thai, Japanese, Chinese and emoji, in which a word can start anywhere.
+const UNSPACED = /^[\u0e00-\u0e7f\u2600-\u9fff\ud800-\udbff]/
 
 // Letters that Unicode does not split into a plain letter and an accent.
 const PLAIN_LETTERS = {
@@ -43,7 +45,8 @@ export function wordsOf(text) {
 
 /** Whether a word of the folded text starts with `start`. */
 export function hasWordStarting(folded, start) {
-  return folded.startsWith(start) || folded.includes(` ${start}`)
+  if (!folded.includes(start)) return false
+  return folded.startsWith(start) || folded.includes(` ${start}`) || UNSPACED.test(start)
 }
 
 /** `(text) → items`: those whose `name` has a word starting with each typed word. */

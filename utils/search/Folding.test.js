@@ -24,6 +24,13 @@ describe('a name filter', () => {
     expect(find('race')).toEqual([])
   })
 
+  test.each([
+    ['タワー', '東京タワー'],
+    ['🏠', 'Home🏠'],
+  ])('finds %s inside %s, which has no spaces', (text, name) => {
+    expect(createNameFilter([{ name }])(text)).toEqual([{ name }])
+  })
+
   test('finds a name of signs alone', () => {
     expect(find('?')).toEqual([{ name: '???' }])
   })

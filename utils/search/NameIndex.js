@@ -48,6 +48,7 @@ export function matchNames(index, text) {
     pointsByTown.set(townId, Math.max(points, pointsByTown.get(townId) ?? 0))
   }
   for (const { kind, townId } of linesStarting(shelf, text)) note(townId, MATCH_POINTS[kind].start)
+  if (pointsByTown.size === 0) return pointsByTown
   // Looked for apart, so that a village is found by its whole name however many cities start so.
   for (const { kind, townId } of linesStarting(shelf, `${text}\t`)) {
     note(townId, MATCH_POINTS[kind].whole)
