@@ -1,17 +1,20 @@
 // Reads coordinates as people type and paste them. The text is cut in two wherever a cut is
 // possible, and counts as a point only if exactly one cut leaves an angle on each side.
 
+import { withWesternDigits } from '../units/Digits'
 import { findLinkedPoint } from './MapLinks'
 
 const MAX_PAIR_LENGTH = 120
 
-const LABEL = '(?:(lat|latitude|lon|long|lng|longitude) ?[:=]? ?)?'
+const LABEL = '(?:(lat|latitude?|lon|long|lng|longitude?)\\.? ?[:=]? ?)?'
 const LETTER = '([nsewo])?'
 const NUMBER = '(\\d+(?:[.,]\\d+)?)'
 const MINUTES_AND_SECONDS = `(?:(?: ?° ?| )${NUMBER}(?:(?: ?' ?| )${NUMBER} ?"?| ?')?| ?°)?`
 const ANGLE = new RegExp(`^${LABEL}${LETTER} ?([+-])?${NUMBER}${MINUTES_AND_SECONDS} ?${LETTER}$`)
 // A separator, or a compass letter with nothing after it to separate: 48.85N2.29E.
 const CUT = / ?[,;/] ?| |[nsewo](?=\d)/g
+// What is copied along with a pair: a heading, brackets, quotes and closing punctuation.
+const WRAPPING = /^(?:gps|coord[a-zé]*) ?:? ?|^[([{"@] ?| ?[)\]}".,;]+$/g
 
 const AXIS_OF_LETTER = { n: 'lat', s: 'lat', e: 'lon', w: 'lon', o: 'lon' }
 
@@ -21,7 +24,7 @@ const ambiguous = (reason) => ({ status: 'ambiguous', reason })
 
 /** Lower case, with one spelling for each look-alike sign and without invisible marks. */
 function tidy(text) {
-  return text
+  return withWesternDigits(text)
     .replace(/[º˚]/g, '°')
     .replace(/[′’‘´]/g, "'")
     .replace(/[″”“]|''/g, '"')
@@ -99,7 +102,7 @@ export function parseCoordinates(text) {
   const linkedPoint = findLinkedPoint(tidied)
   if (linkedPoint) return checkRange(linkedPoint)
 
-  const pair = tidied.replace(/^[([{] ?| ?[)\]}.]+$/g, '').replace(/"([a-z]{3,})"/g, '$1')
+  const pair = tidied.replace(WRAPPING, '').replace(/"([a-z]{3,})"/g, '$1')
   const looksLikePostcode = /^\d+[ /]\d+$/.test(pair)
   if (pair.length > MAX_PAIR_LENGTH || looksLikePostcode) return NOT_COORDINATES
 

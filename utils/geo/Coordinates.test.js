@@ -29,6 +29,11 @@ it.each([
   '48 30 0 N 2 15 0 E',
   '{"lng": 2.25, "lat": 48.5}',
   'Latitude 48.5 Longitude 2.25',
+  'Lat. 48.5 Long. 2.25',
+  'Latitud: 48.5, Longitud: 2.25',
+  'Coordonnées : 48.5, 2.25',
+  '"48.5, 2.25",',
+  '٤٨٫٥ ٢٫٢٥',
   'https://www.google.com/maps/search/?api=1&query=48.5%2C2.25',
   'Meet here: https://maps.google.fr/?q=48.5,+2.25',
 ])('reads %s', (text) => {
@@ -38,6 +43,8 @@ it.each([
 it.each([
   'https://www.google.com/maps/place/Farm/@48.4,2.1,15z/data=!1m2!3d10.1!4d20.2!8m2!3d48.5!4d2.25',
   'https://www.openstreetmap.org/?mlat=48.5&mlon=2.25#map=12/48.4/2.1',
+  'https://www.openstreetmap.org/?mlon=2.25&mlat=48.5#map=12/48.4/2.1',
+  'https://www.google.com/maps/dir/48.3,1.95/48.5,2.25/@48.4,2.1,9z',
 ])('takes the pin of %s, not the middle of its view', (link) => {
   expect(parseCoordinates(link)).toEqual(pointAt(48.5, 2.25))
 })
@@ -45,6 +52,11 @@ it.each([
 it.each([
   ['a link that puts longitude first', 'https://yandex.com/maps/?ll=37.62,55.75&z=10'],
   ['a geo: search in words', 'geo:0,0?q=Eiffel+Tower'],
+  ['a geo: search with a zoom', 'geo:0.0,0.0?z=3&q=Paris'],
+  ['a link to an address with two numbers', 'https://www.google.com/maps?q=12,+5th+Avenue'],
+  ['a link to a flat and its house', 'https://maps.apple.com/?q=12,%205%20Main%20Road'],
+  ['a link with a compass letter', 'https://www.google.com/maps?q=40.71,74.01W'],
+  ['a route between names', 'https://www.google.com/maps/dir/Paris/Lyon/@47.3,3.5,7z'],
   ['three numbers', '48.5, 2.25, 35.5'],
   ['a street address with a compass letter', '10 E 53'],
   ['a Swedish postcode', '114 55'],

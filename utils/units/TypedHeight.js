@@ -1,3 +1,4 @@
+import { withWesternDigits } from './Digits'
 import { toDisplayLength, toMetres } from './Length'
 
 export const MAX_HEIGHT_M = 500
@@ -13,12 +14,13 @@ const THREE_DECIMALS = /[.,]\d{3}/
  *   'outOfRange'
  */
 export function parseHeight(text, units) {
-  const typed = text.trim()
+  const typed = withWesternDigits(text).trim()
   if (typed === '') return { status: 'blank' }
   if (!DECIMAL_NUMBER.test(typed)) return { status: 'notANumber' }
   if (THREE_DECIMALS.test(typed)) return { status: 'tooManyDecimals' }
 
-  const heightM = toMetres(Number(typed.replace(',', '.')), units)
+  // To the millimetre, or the 1640.42 ft shown for 500 m would be over the limit.
+  const heightM = Number(toMetres(Number(typed.replace(',', '.')), units).toFixed(3))
   if (typed.startsWith('-') || heightM > MAX_HEIGHT_M) return { status: 'outOfRange' }
   return { status: 'ok', heightM }
 }

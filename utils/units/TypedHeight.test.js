@@ -1,4 +1,4 @@
-import { parseHeight } from './TypedHeight'
+import { parseHeight, toTypedHeight } from './TypedHeight'
 
 test.each([
   ['12', 12],
@@ -7,6 +7,8 @@ test.each([
   ['2,5', 2.5],
   [',5', 0.5],
   ['12.', 12],
+  ['١٢٫٥', 12.5],
+  ['۴۰', 40],
   ['0', 0],
   ['500', 500],
 ])('reads "%s" as %d m', (text, heightM) => {
@@ -36,4 +38,8 @@ test('takes feet and gives metres', () => {
 test('puts the limit of 500 m between 1,640 and 1,641 feet', () => {
   expect(parseHeight('1640', 'imperial').status).toBe('ok')
   expect(parseHeight('1641', 'imperial').status).toBe('outOfRange')
+})
+
+test('takes back the feet that it shows for the greatest height', () => {
+  expect(parseHeight(toTypedHeight(500, 'imperial'), 'imperial').heightM).toBe(500)
 })
