@@ -2,9 +2,11 @@
 
 import { Resvg } from '@resvg/resvg-js'
 import { writeFileSync } from 'node:fs'
-import { colors, mapColors } from '../components/theme'
+import { colors } from '../components/theme'
 
 const SIZE_PX = 1024
+// Opaque, unlike the map's shadows, which would turn brown over amber.
+const SHADOW_COLOR = '#172554'
 
 // On a canvas from −50 to 50. The disc is both the sunlit ground and a dial, the shadow its hand.
 const BLOCK = 'x="-20" y="-20" width="26" height="26"'
@@ -17,15 +19,15 @@ const COLOUR_MARK = `
   </linearGradient>
   <clipPath id="disc"><circle r="50.2"/></clipPath>
   <circle r="50" fill="url(#light)"/>
-  <path ${SHADOW} fill="${mapColors.shadow}" clip-path="url(#disc)"/>
+  <path ${SHADOW} fill="${SHADOW_COLOR}" clip-path="url(#disc)"/>
   <rect ${BLOCK} fill="${colors.white}"/>`
 
 // Android tints themed icons itself, and reads only their opacity.
 const ONE_COLOUR_MARK = `
   <mask id="lit">
     <circle r="50" fill="white"/>
-    <path ${SHADOW} fill="black"/>
-    <rect ${BLOCK} fill="white" stroke="black" stroke-width="3"/>
+    <path ${SHADOW} fill="black" stroke="black" stroke-width="3" stroke-linejoin="round"/>
+    <rect ${BLOCK} fill="white" stroke="black" stroke-width="3" stroke-linejoin="round"/>
   </mask>
   <circle r="50" fill="white" mask="url(#lit)"/>`
 
