@@ -53,6 +53,6 @@ export default {
     apply: 'Apply {{name}}',
     edit: 'Edit {{name}}',
     delete: 'Delete {{name}}',
-    deleted: 'Deleted {{name}}',
+    deleted: 'Deleted “{{name}}”',
   },
 }

@@ -21,11 +21,11 @@ export default {
     noData: 'No building data here',
     zoomedOut: 'Zoom in to see shadows',
     drawingsOnly: 'Using your drawings only',
-    seeAreas: 'See covered areas, or add yours',
+    seeAreas: 'See areas with shadows, or add yours',
   },
   tip: {
     timeline: 'Drag the timeline to watch the shadows turn',
-    longPress: 'Touch and hold the map to save a place',
+    longPress: 'Long-press the map to save a place',
     report: 'Tap the badge above for this spot’s hours of sun',
   },
   crash: {

@@ -13,7 +13,7 @@ export default {
       },
       {
         title: 'Subscription',
-        text: 'The App Store or Google Play charges the price shown when you confirm. The subscription renews by itself for the same period unless you cancel at least 24 hours before it ends, in your store account’s subscriptions. Deleting the app does not cancel it.',
+        text: 'The App Store or Google Play charges the price shown when you confirm. The subscription renews automatically for the same period unless you cancel at least 24 hours before it ends, in your store account’s subscriptions. Deleting the app does not cancel it.',
       },
       {
         title: 'Lifetime purchase and refunds',
@@ -25,7 +25,7 @@ export default {
       },
       {
         title: 'Liability',
-        text: 'The app is provided as it is. As far as the law allows, we are not liable for decisions based on its figures. Your rights as a consumer are not affected.',
+        text: 'The app is provided as is. As far as the law allows, we are not liable for decisions based on its figures. Your rights as a consumer are not affected.',
       },
       {
         title: 'Map and data',

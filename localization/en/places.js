@@ -12,7 +12,7 @@ export default {
   deleted: 'Deleted “{{name}}”',
   pin: 'Saved place: {{name}}',
   saveTitle: 'Save Place',
-  editTitle: 'Edit Place',
+  editTitle: 'Edit place',
   findingAddress: 'Finding the address…',
   addressLater: 'You can save now. The address will be filled in later.',
   name: {

@@ -28,7 +28,7 @@ export default {
       },
       {
         title: 'Heights',
-        text: 'Building heights are mostly estimates from open map data: a mapped height if there is one, else {{storey}} a storey, else the height of similar buildings nearby. Trees come from canopy heights or mapped trees, which stand {{tree}} tall unless the map says otherwise.',
+        text: 'Building heights are mostly estimates from open map data: a mapped height if there is one, else {{storey}} a floor, else the height of similar buildings nearby. Trees come from canopy heights or mapped trees, which stand {{tree}} tall unless the map says otherwise.',
       },
       {
         title: 'Hours of sun',

@@ -46,11 +46,11 @@ export default {
   },
   estimates: {
     warning: 'This total rests on estimated heights',
-    lower: 'With one storey less',
-    higher: 'With one storey more',
+    lower: 'With one floor less',
+    higher: 'With one floor more',
   },
   blockers: {
-    title: 'What takes the sun',
+    title: 'What blocks the sun',
     kind: {
       building: 'Building',
       canopy: 'Tree',
@@ -63,7 +63,7 @@ export default {
       measured: 'Height as mapped',
       levels: 'Height estimated from its floors',
       neighbours: 'Height estimated from its neighbours',
-      default: 'Height estimated from its kind',
+      default: 'Height estimated from its type',
       corrected: 'Height given by you',
     },
     showsOnMap: 'Shows it on the map',
@@ -71,7 +71,7 @@ export default {
   correction: {
     open: 'Correct its height',
     title: 'Correct the building’s height',
-    help: 'Count about {{storey}} for each storey. The correction is listed with your structures, where you can delete it.',
+    help: 'Count about {{storey}} for each floor. The correction is listed with your structures, where you can delete it.',
   },
   year: {
     title: 'The year',

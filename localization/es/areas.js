@@ -5,7 +5,7 @@ export default {
   added: 'Añadidas por ti',
   bundled: 'Incluidas',
   facts:
-    'Edificios: {{buildings}} · Árboles: {{trees}}\nAlturas estimadas: {{percent}}\u00a0% · {{sizeMb}}\u00a0MB',
+    'Edificios: {{buildings}} · Árboles: {{trees}}\nAlturas estimadas: {{percent}} % · {{sizeMb}} MB',
   goTo: 'Ir a {{name}}',
   editNamed: 'Editar {{name}}',
   hillsNote: 'No se considera el relieve',
@@ -14,9 +14,9 @@ export default {
   reading: 'Leyendo el archivo',
   showOnMap: 'Ver en el mapa',
   unreadable: {
-    cause: 'No se puede abrir una zona que añadiste',
+    cause: 'No se puede abrir una de tus zonas',
     remedy:
-      'Está dañada o es de una versión más reciente. Actualiza la app o vuelve a añadir su archivo.',
+      'Está dañada o es de una versión más reciente. Actualiza la aplicación o vuelve a añadir su archivo.',
     delete: 'Eliminar lo que no se abre',
   },
   edit: {
@@ -42,7 +42,7 @@ export default {
     openSite: 'Abrir openstreetmap.org',
     noBrowser: 'No se pudo abrir ningún navegador',
     formats:
-      'Shadehour lee OSM XML, Overpass JSON y GeoJSON (overpass-turbo, Overture, datos abiertos municipales), hasta {{maxMb}} MB. El archivo se queda en tu teléfono.',
+      'Shadehour lee OSM XML, Overpass JSON y GeoJSON (overpass-turbo, Overture, datos abiertos municipales), hasta {{maxMb}} MB. El archivo se queda en tu teléfono.',
   },
   summary: {
     title: 'Zona añadida',
@@ -91,10 +91,11 @@ export default {
     },
     archive: {
       cause: 'El archivo está comprimido',
-      remedy: 'Descomprímelo en la app Archivos y elige el archivo .osm o .geojson que contiene.',
+      remedy:
+        'Descomprímelo en la aplicación Archivos y elige el archivo .osm o .geojson que contiene.',
     },
     tooLarge: {
-      cause: 'El archivo supera los {{maxMb}} MB',
+      cause: 'El archivo supera los {{maxMb}} MB',
       remedy: 'Exporta una zona más pequeña. Puedes añadir varias, una junto a otra.',
     },
     unknownFormat: {

@@ -11,7 +11,7 @@ export default {
   edit: 'Editar',
   keepEditing: 'Seguir editando',
   needsPro: 'Requiere Shadehour Pro',
-  percent: '{{value}} %',
+  percent: '{{value}} %',
   retry: 'Reintentar',
   save: 'Guardar',
   undo: 'Deshacer',

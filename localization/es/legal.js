@@ -13,7 +13,7 @@ export default {
       },
       {
         title: 'Suscripción',
-        text: 'App Store o Google Play cobra el precio indicado al confirmar. La suscripción se renueva automáticamente por el mismo periodo, salvo que la canceles al menos 24 horas antes de que termine, en las suscripciones de tu cuenta. Eliminar la aplicación no la cancela.',
+        text: 'App Store o Google Play cobran el precio indicado al confirmar. La suscripción se renueva automáticamente por el mismo periodo, salvo que la canceles al menos 24 horas antes de que termine, en las suscripciones de tu cuenta. Eliminar la aplicación no la cancela.',
       },
       {
         title: 'Compra de por vida y reembolsos',
@@ -39,7 +39,7 @@ export default {
     passages: [
       {
         title: 'Sin cuenta ni seguimiento',
-        text: 'Shadehour no tiene registro, publicidad, ni analítica o servidor propios. La aplicación no nos envía nada sobre ti.',
+        text: 'Shadehour no tiene registro ni publicidad, y tampoco analítica ni servidor propios. La aplicación no nos envía nada sobre ti.',
       },
       {
         title: 'Lo que se queda en tu dispositivo',
@@ -47,7 +47,7 @@ export default {
       },
       {
         title: 'Tu ubicación',
-        text: 'Con tu permiso, la aplicación lee tu posición para centrar el mapa, y solo mientras está abierta. Puedes retirar el permiso en los ajustes del dispositivo, y todo lo demás sigue funcionando.',
+        text: 'Con tu permiso, la aplicación lee tu ubicación para centrar el mapa, y solo mientras está abierta. Puedes retirar el permiso en los ajustes del dispositivo, y todo lo demás sigue funcionando.',
       },
       {
         title: 'El mapa',
@@ -55,7 +55,7 @@ export default {
       },
       {
         title: 'Compras',
-        text: 'Apple o Google gestiona el pago. La aplicación solo sabe qué plan tienes y cuándo termina, nunca tu nombre ni tu tarjeta.',
+        text: 'Apple o Google gestionan el pago. La aplicación solo sabe qué plan tienes y cuándo termina, nunca tu nombre ni tu tarjeta.',
       },
     ],
   },

@@ -24,7 +24,7 @@ export default {
       },
       {
         title: 'Las sombras',
-        text: 'Edificios y árboles son bloques macizos de techo plano sobre suelo llano. También cuentan los que quedan fuera de la pantalla, y una sombra llega como mucho a {{longestShadow}}. Un punto dentro de un edificio se evalúa en su azotea.',
+        text: 'Edificios y árboles son bloques macizos de tejado plano sobre suelo llano. También cuentan los que quedan fuera de la pantalla, y una sombra llega como mucho a {{longestShadow}}. Un punto dentro de un edificio se evalúa en su tejado.',
       },
       {
         title: 'Las alturas',
@@ -44,7 +44,7 @@ export default {
       },
       {
         title: 'Cuando faltan datos',
-        text: 'Si no hay ningún edificio ni árbol conocido a menos de {{coverage}}, Shadehour solo indica que es de día y raya el mapa. Puedes añadir tu barrio en Zonas.',
+        text: 'Si no hay ningún edificio ni árbol conocido a menos de {{coverage}}, Shadehour solo indica que es de día y muestra rayado el mapa de sol. Puedes añadir tu barrio en Zonas.',
       },
     ],
   },

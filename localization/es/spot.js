@@ -1,10 +1,10 @@
 export default {
   bearing: 'Acimut',
-  elevation: 'Altura',
+  elevation: 'Elevación',
   opensReport: 'Abre el informe del punto',
   light: {
     sun: 'Al sol',
-    shade: 'En sombra',
+    shade: 'A la sombra',
     down: 'De noche',
     unknown: 'De día',
   },
@@ -17,7 +17,7 @@ export default {
     sunUntil: 'hasta {{time}}',
     sunAt: 'sol desde {{time}}',
     sunPastMidnight: 'aun a medianoche',
-    noMoreSun: 'no más sol hoy',
+    noMoreSun: 'hasta mañana',
     noSun: 'sin sol hoy',
   },
   title: 'Informe del punto',
@@ -33,15 +33,15 @@ export default {
     lower: 'Bajar una planta',
     higher: 'Subir una planta',
     moreFloors: '¿Más plantas? Corrige la altura',
-    wall: 'En el punto verde, en la fachada más cercana, orientada al {{direction}}. Para otro lado, acerca el mapa a él.',
+    wall: 'En el punto verde, en la fachada más cercana, orientada al {{direction}}. Para otra fachada, centra el mapa cerca de ella.',
   },
   day: {
     sun: 'Sol directo',
     daylight: 'de {{hours}} de luz',
-    spells: 'Ratos de sol',
+    spells: 'Periodos de sol',
     golden: 'Horas doradas',
     setsTime: 'Muestra esta hora en el mapa',
-    allShade: 'En sombra del amanecer al atardecer',
+    allShade: 'A la sombra desde la salida hasta la puesta del sol',
     allNight: 'El sol no sale este día',
   },
   estimates: {
@@ -50,7 +50,7 @@ export default {
     higher: 'Con una planta más',
   },
   blockers: {
-    title: 'Qué quita el sol',
+    title: 'Qué tapa el sol',
     kind: {
       building: 'Edificio',
       canopy: 'Árbol',
@@ -61,9 +61,9 @@ export default {
     own: 'Este mismo edificio, unos {{height}}: {{duration}}',
     heightFrom: {
       measured: 'Altura según el mapa',
-      levels: 'Altura estimada por sus plantas',
-      neighbours: 'Altura estimada por sus vecinos',
-      default: 'Altura estimada por su tipo',
+      levels: 'Altura estimada según sus plantas',
+      neighbours: 'Altura estimada según los edificios vecinos',
+      default: 'Altura estimada según su tipo',
       corrected: 'Altura indicada por ti',
     },
     showsOnMap: 'Lo muestra en el mapa',
@@ -85,7 +85,7 @@ export default {
     lowestFloor: 'Planta más baja con sol el día más corto',
     noFloor: 'Ninguna',
     sunThen: '{{date}}: {{duration}} de sol',
-    allShade: '{{date}}: todas las plantas de este lado quedan en sombra',
+    allShade: '{{date}}: todas las plantas de este lado quedan a la sombra',
     allNight: '{{date}}: el sol no sale',
   },
   limits:

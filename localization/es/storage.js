@@ -16,8 +16,9 @@ export default {
   reason: {
     writeFailed: 'Puede que el teléfono no tenga espacio. Libera un poco y vuelve a intentarlo.',
     tooLarge: 'La lista está llena. Elimina algunos elementos y vuelve a intentarlo.',
-    unreadable: 'El almacenamiento no responde. No se ha borrado nada: reinicia Shadehour.',
-    newerFormat: 'Estos datos son de un Shadehour más reciente. Siguen intactos: actualiza la app.',
+    unreadable: 'El almacenamiento no responde. No se ha eliminado nada: reinicia Shadehour.',
+    newerFormat:
+      'Estos datos son de una versión más reciente. Siguen intactos: actualiza la aplicación.',
     damaged: 'Los datos están dañados. Se muestra lo legible y el original sigue en el teléfono.',
   },
 }

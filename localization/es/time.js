@@ -4,12 +4,12 @@ export default {
   timeline: 'Línea de tiempo',
   clock: {
     exact: '{{time}}, {{date}}, {{zone}}',
-    approximate: 'Aproximadamente {{time}}, {{date}}, {{zone}}. La zona horaria es estimada.',
+    approximate: 'Aproximadamente {{time}}, {{date}}, {{zone}}. El huso horario es estimado.',
   },
   sunrise: { at: 'Salida del sol {{time}}', none: 'El sol no sale' },
   sunset: { at: 'Puesta del sol {{time}}', none: 'El sol no se pone' },
-  upAllDay: 'Sol todo el día',
-  downAllDay: 'Sin sol todo el día',
+  upAllDay: 'Día polar',
+  downAllDay: 'Noche polar',
   uv: {
     index: 'UV {{uvIndex}}',
     description: 'Índice UV con cielo despejado {{uvIndex}}, {{band}}',
@@ -21,7 +21,7 @@ export default {
       extreme: 'Extremo',
     },
   },
-  arc: { label: 'El sol en su recorrido', highest: 'Altura máxima: {{elevation}} ({{time}})' },
+  arc: { label: 'El sol en su arco', highest: 'Elevación máxima: {{elevation}} ({{time}})' },
   date: {
     title: 'Elegir una fecha',
     calendar: 'Calendario',

@@ -11,7 +11,7 @@ export default {
     hoursOfSun: {
       name: 'Horas de sol',
       detail:
-        'Ya usaste tu prueba gratuita. Pro calcula las horas de sol tantas veces como quieras.',
+        'Ya has usado tu vista previa gratuita. Pro calcula las horas de sol tantas veces como quieras.',
     },
     annualSunlight: {
       name: 'Sol anual',
@@ -31,7 +31,7 @@ export default {
     },
     sunArc: {
       name: 'Arco solar',
-      detail: 'Arrastra el sol por su trayectoria para fijar la hora.',
+      detail: 'Arrastra el sol por su arco para fijar la hora.',
     },
     morePlaces: {
       name: 'Lugares ilimitados',
@@ -47,7 +47,7 @@ export default {
     lifetime: { name: 'De por vida', terms: 'pago único', buy: 'Comprar por {{price}}' },
   },
   smallPrint:
-    'La suscripción se renueva automáticamente al mismo precio, salvo que la canceles al menos 24 horas antes de que termine, en las suscripciones de tu cuenta. El mapa de hoy funciona sin pagar.',
+    'La suscripción se renueva automáticamente al mismo precio, salvo que la canceles al menos 24 horas antes de que termine, en las suscripciones de tu cuenta. El mapa de hoy sigue siendo gratis.',
   restore: 'Restaurar compras',
   continue: 'Continuar',
   backToOffer: 'Volver a la oferta',
@@ -58,7 +58,8 @@ export default {
     cancel: { title: 'Compra cancelada', detail: 'No se te ha cobrado nada.' },
     pending: {
       title: 'Pendiente de aprobación',
-      detail: 'Pro se activará solo cuando se apruebe el pago. No hace falta volver a comprar.',
+      detail:
+        'Pro se activará automáticamente cuando se apruebe el pago. No hace falta volver a comprar.',
     },
     error: {
       title: 'La compra ha fallado',

@@ -1,11 +1,11 @@
 export default {
   title: 'Zones',
   intro:
-    'Pas d’ombres sans données sur les bâtiments et les arbres. Allez dans une zone couverte, ou ajoutez gratuitement votre quartier.',
+    'Les ombres demandent des données sur les bâtiments et les arbres. Allez dans une zone qui en a, ou ajoutez gratuitement votre quartier.',
   added: 'Ajoutées par vous',
   bundled: 'Incluses',
   facts:
-    'Bâtiments\u00a0: {{buildings}} · Arbres\u00a0:\u00a0{{trees}}\nHauteurs estimées\u00a0: {{percent}}\u00a0% · {{sizeMb}}\u00a0Mo',
+    'Bâtiments : {{buildings}} · Arbres : {{trees}}\nHauteurs estimées : {{percent}} % · {{sizeMb}} Mo',
   goTo: 'Aller à {{name}}',
   editNamed: 'Modifier {{name}}',
   hillsNote: 'Relief non pris en compte',
@@ -16,12 +16,12 @@ export default {
   unreadable: {
     cause: 'Une zone ajoutée ne peut pas être ouverte',
     remedy:
-      'Elle est endommagée, ou vient d’une version plus récente. Mettez l’app à jour, ou ajoutez de nouveau son fichier.',
+      'Elle est endommagée, ou vient d’une version plus récente. Mettez l’application à jour, ou ajoutez de nouveau son fichier.',
     delete: 'Supprimer ce qui ne s’ouvre pas',
   },
   edit: {
     title: 'Modifier la zone',
-    deleteQuestion: 'Supprimer cette zone\u00a0? Il faudra son fichier pour la retrouver.',
+    deleteQuestion: 'Supprimer cette zone ? Il vous faudra son fichier pour la récupérer.',
     keep: 'Garder',
     renameFailed: 'Le nom n’a pas pu être enregistré',
     deleteFailed: 'La zone n’a pas pu être supprimée',
@@ -42,7 +42,7 @@ export default {
     openSite: 'Ouvrir openstreetmap.org',
     noBrowser: 'Aucun navigateur n’a pu être ouvert',
     formats:
-      'Shadehour lit les formats OSM XML, Overpass JSON et GeoJSON (overpass-turbo, Overture, données ouvertes des villes), jusqu’à {{maxMb}} Mo. Le fichier reste sur votre téléphone.',
+      'Shadehour lit les formats OSM XML, Overpass JSON et GeoJSON (overpass-turbo, Overture, données ouvertes des villes), jusqu’à {{maxMb}} Mo. Le fichier reste sur votre téléphone.',
   },
   summary: {
     title: 'Zone ajoutée',
@@ -73,12 +73,12 @@ export default {
     damaged: {
       cause: 'Le fichier est tronqué ou endommagé',
       remedy:
-        'Exportez-le de nouveau et attendez la fin du téléchargement. Sinon, sélectionnez une zone plus petite.',
+        'Exportez-le de nouveau et attendez la fin du téléchargement. En cas d’échec, sélectionnez une zone plus petite.',
     },
     nothingCasts: {
       cause: 'Le fichier ne contient ni bâtiment ni arbre',
       remedy:
-        'Exportez une zone où figurent des bâtiments. En GeoJSON, chaque contour doit avoir une propriété «\u00a0building\u00a0», «\u00a0height\u00a0» ou «\u00a0levels\u00a0».',
+        'Exportez une zone où figurent des bâtiments. En GeoJSON, chaque contour doit avoir une propriété « building », « height » ou « levels ».',
     },
     projected: {
       cause: 'Les coordonnées ne sont pas en longitude et latitude',
@@ -92,10 +92,10 @@ export default {
     archive: {
       cause: 'Le fichier est une archive compressée',
       remedy:
-        'Décompressez-la dans l’app Fichiers, puis choisissez le fichier .osm ou .geojson qu’elle contient.',
+        'Décompressez-la dans l’application Fichiers, puis choisissez le fichier .osm ou .geojson qu’elle contient.',
     },
     tooLarge: {
-      cause: 'Le fichier dépasse {{maxMb}} Mo',
+      cause: 'Le fichier dépasse {{maxMb}} Mo',
       remedy: 'Exportez une zone plus petite. Vous pouvez en ajouter plusieurs, côte à côte.',
     },
     unknownFormat: {

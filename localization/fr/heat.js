@@ -10,9 +10,9 @@ export default {
   range: 'Période',
   ranges: {
     sunriseToSunset: 'Du lever au coucher',
-    nowToSunset: 'D’ici au coucher',
+    nowToSunset: 'Jusqu’au coucher',
     fullDay: 'Toute la journée',
-    betweenTimes: 'Entre deux heures',
+    betweenTimes: 'Plage horaire',
   },
   ends: { fromMinute: 'De', toMinute: 'À' },
   period: {
@@ -22,7 +22,7 @@ export default {
     betweenTimes: '{{date}} · {{from}}–{{to}}',
     year: '{{year}} · moyenne par jour',
   },
-  previewNote: 'Un seul aperçu gratuit, pour la zone affichée.',
+  previewNote: 'Un seul aperçu gratuit, pour ce que la carte affiche.',
   usePreview: 'Voir l’aperçu gratuit',
   calculate: 'Calculer',
   update: 'Actualiser',
@@ -32,14 +32,14 @@ export default {
   failed: 'L’ensoleillement n’a pas pu être calculé. Réessayez.',
   status: {
     moved: 'La carte a bougé',
-    outdated: 'Plus à jour',
+    outdated: 'Résultat périmé',
     zoomedOut: 'Zoomez pour voir l’ensoleillement.',
-    noScene: 'Les bâtiments de cette zone n’ont pas pu être chargés.',
+    noScene: 'Les bâtiments n’ont pas pu être chargés.',
     afterSunset: 'Le soleil est couché. Reculez l’heure ou changez de période.',
     noDaylight: 'Le soleil est couché sur toute cette période. Changez de période ou de jour.',
   },
   scale: 'Échelle de couleurs, du violet foncé (pas de soleil) au jaune ({{most}})',
-  hatched: 'Hachures : pas de données',
+  hatched: 'Hachures : pas de données',
   tapHint: 'Touchez un point pour sa valeur',
   figure: {
     day: '{{hours}} de soleil',

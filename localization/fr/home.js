@@ -18,15 +18,15 @@ export default {
     denied: 'Localisation désactivée – cherchez un lieu ou déplacez la carte',
     unavailable: 'Position introuvable – cherchez un lieu ou déplacez la carte',
     loadFailed: 'Les bâtiments n’ont pas pu être chargés',
-    noData: 'Aucune donnée de bâtiments ici',
+    noData: 'Pas de données de bâtiments ici',
     zoomedOut: 'Zoomez pour voir les ombres',
     drawingsOnly: 'Seuls vos dessins sont pris en compte',
     seeAreas: 'Voir les zones, ou ajouter la vôtre',
   },
   tip: {
     timeline: 'Faites glisser la frise pour voir tourner les ombres',
-    longPress: 'Appuyez longuement sur la carte pour garder un lieu',
-    report: 'Touchez le badge pour les heures de soleil de ce point',
+    longPress: 'Appuyez longuement sur la carte pour enregistrer un lieu',
+    report: 'Touchez le badge pour voir les heures de soleil de ce point',
   },
   crash: {
     title: 'Un problème est survenu',

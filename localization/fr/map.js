@@ -6,5 +6,5 @@ export default {
   view: 'Vue',
   mode: { '2d': '2D', '3d': '3D', satellite: 'Satellite' },
   arrow: { sun: 'Soleil', sunrise: 'Lever', sunset: 'Coucher' },
-  arrowTowards: '{{name}}, direction : {{direction}}',
+  arrowTowards: '{{name}}, direction : {{direction}}',
 }

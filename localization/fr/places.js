@@ -2,14 +2,14 @@ export default {
   title: 'Lieux',
   empty: 'Appuyez longuement sur la carte pour enregistrer un lieu.',
   toMap: 'Aller à la carte',
-  atLimit: 'Vous avez utilisé les {{limit}} lieux de la version gratuite.',
+  atLimit: 'Vous avez utilisé les {{limit}} lieux de la formule gratuite.',
   overLimit:
-    'En version gratuite, seuls vos {{limit}} lieux les plus anciens sont modifiables. Vous pouvez toujours ouvrir et supprimer les autres.',
+    'Avec la formule gratuite, seuls vos {{limit}} lieux les plus anciens sont modifiables. Vous pouvez toujours ouvrir et supprimer les autres.',
   readOnly: 'Lecture seule',
   editNamed: 'Modifier {{name}}',
   deleteNamed: 'Supprimer {{name}}',
-  saved: '« {{name}} » enregistré',
-  deleted: '« {{name}} » supprimé',
+  saved: 'Lieu « {{name}} » enregistré',
+  deleted: 'Lieu « {{name}} » supprimé',
   pin: 'Lieu enregistré : {{name}}',
   saveTitle: 'Enregistrer le lieu',
   editTitle: 'Modifier le lieu',
@@ -24,7 +24,7 @@ export default {
   },
   closeness: {
     at: '{{name}}',
-    near: 'Près de {{name}}',
+    near: 'À proximité : {{name}}',
     far: 'Ville la plus proche : {{name}}',
   },
 }

@@ -8,7 +8,7 @@ export default {
   suggestions: 'Résultats',
   areaContents: 'Bâtiments : {{buildings}} · Arbres : {{trees}}',
   hasShadows: 'Ombres',
-  hint: 'Vous pouvez aussi coller un lien de carte ou des coordonnées, comme 48.8584,\u00a02.2945.',
+  hint: 'Vous pouvez aussi coller un lien de carte ou des coordonnées, comme 48.8584, 2.2945.',
   noMatch: 'Aucun résultat pour « {{text}} »',
   noMatchHelp:
     'Essayez la ville la plus proche ou collez des coordonnées. Les rues ne sont connues que dans les zones avec ombres.',
@@ -22,11 +22,10 @@ export default {
   unreadableLink: 'Aucune coordonnée trouvée dans ce lien',
   advice: {
     outOfRange: 'La latitude vient d’abord, de −90 à 90. La longitude va de −180 à 180.',
-    commas:
-      'Ici, une virgule peut être décimale ou séparer deux nombres. Écrivez 48.85,\u00a02.29.',
+    commas: 'Ici, une virgule peut être décimale ou séparer deux nombres. Écrivez 48.85, 2.29.',
     letterO: 'O désigne l’ouest dans certaines langues et l’est dans d’autres. Écrivez W ou E.',
     signAndLetter: 'Utilisez soit un signe, soit N, S, E et W, mais pas les deux.',
     sameAxis: 'Indiquez une latitude (N ou S) et une longitude (E ou W).',
-    link: 'Ouvrez le lien dans son application de cartes et copiez-y les coordonnées.',
+    link: 'Ouvrez le lien dans son application de cartes pour en copier les coordonnées.',
   },
 }

@@ -4,7 +4,7 @@ export default {
   metric: 'Métriques',
   imperial: 'Impériales',
   language: 'Langue',
-  deviceLanguage: 'Appareil',
+  deviceLanguage: 'Système',
   mapData: 'Bâtiments et arbres',
   areas: 'Zones',
   areasDetail: 'Où il y a des ombres, et comment ajouter votre rue',
@@ -28,7 +28,7 @@ export default {
       },
       {
         title: 'Les hauteurs',
-        text: 'Les hauteurs des bâtiments sont surtout des estimations tirées de données ouvertes : la hauteur cartographiée si elle existe, sinon {{storey}} par niveau, sinon celle des bâtiments semblables voisins. Les arbres viennent de hauteurs de canopée ou d’arbres cartographiés, hauts de {{tree}} sauf indication contraire.',
+        text: 'Les hauteurs des bâtiments sont surtout des estimations tirées de données ouvertes : la hauteur cartographiée si elle existe, sinon {{storey}} par étage, sinon celle des bâtiments semblables voisins. Les arbres viennent de hauteurs de canopée ou d’arbres cartographiés, hauts de {{tree}} sauf indication contraire.',
       },
       {
         title: 'Les heures de soleil',
@@ -36,10 +36,10 @@ export default {
       },
       {
         title: 'Les UV',
-        text: 'L’indice UV est une estimation par ciel clair, d’après la seule hauteur du soleil. Il ignore l’ombre locale, l’ozone, l’altitude et la neige, et n’est pas un avis médical.',
+        text: 'L’indice UV est une estimation par ciel clair, d’après la seule élévation du soleil. Il ignore l’ombre locale, l’ozone, l’altitude et la neige, et n’est pas un avis médical.',
       },
       {
-        title: 'Ce qui est ignoré',
+        title: 'Ce qui n’est pas pris en compte',
         text: 'Les nuages et la météo ne sont pas modélisés, pas plus que le relief, les toits en pente, les balcons, les stores ou les branches nues en hiver. Vérifiez sur place avant une décision coûteuse.',
       },
       {

@@ -1,6 +1,6 @@
 export default {
   bearing: 'Azimut',
-  elevation: 'Hauteur',
+  elevation: 'Élévation',
   opensReport: 'Ouvre le bilan du point',
   light: {
     sun: 'Au soleil',
@@ -17,8 +17,8 @@ export default {
     sunUntil: 'jusqu’à {{time}}',
     sunAt: 'soleil à {{time}}',
     sunPastMidnight: 'même à minuit',
-    noMoreSun: 'plus de soleil ce jour',
-    noSun: 'pas de soleil ce jour',
+    noMoreSun: 'jusqu’à demain',
+    noSun: 'toute la journée',
   },
   title: 'Bilan du point',
   pending: '…',
@@ -32,8 +32,8 @@ export default {
     numbered: 'Étage {{floor}} · {{height}}',
     lower: 'Descendre d’un étage',
     higher: 'Monter d’un étage',
-    moreFloors: 'Plus d’étages ? Corrigez la hauteur',
-    wall: 'Au point vert, sur la façade la plus proche, exposée {{direction}}. Pour un autre côté, rapprochez-en la carte.',
+    moreFloors: 'D’autres étages ? Corrigez la hauteur',
+    wall: 'Au point vert, sur la façade la plus proche, exposée {{direction}}. Pour une autre façade, centrez la carte près d’elle.',
   },
   day: {
     sun: 'Soleil direct',
@@ -71,7 +71,7 @@ export default {
   correction: {
     open: 'Corriger sa hauteur',
     title: 'Corriger la hauteur du bâtiment',
-    help: 'Comptez environ {{storey}} par niveau. La correction figure parmi vos structures, où vous pouvez la supprimer.',
+    help: 'Comptez environ {{storey}} par étage. La correction figure parmi vos structures, où vous pouvez la supprimer.',
   },
   year: {
     title: 'L’année',
@@ -82,7 +82,7 @@ export default {
       shade: 'Ombre',
       night: 'Nuit',
     },
-    lowestFloor: 'Premier niveau ensoleillé le jour le plus court',
+    lowestFloor: 'Étage le plus bas au soleil le jour le plus court',
     noFloor: 'Aucun',
     sunThen: '{{date}} : {{duration}} de soleil',
     allShade: '{{date}} : tous les étages de ce côté sont à l’ombre',
@@ -94,7 +94,7 @@ export default {
   placeHours: {
     ground: 'de soleil',
     roof: 'sur le toit',
-    label: '{{hours}} {{where}} : bilan de {{name}}',
+    label: '{{hours}} {{where}} : bilan de « {{name}} »',
   },
   facing: {
     n: 'nord',

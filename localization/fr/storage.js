@@ -19,8 +19,8 @@ export default {
     tooLarge: 'La liste est pleine. Supprimez des éléments, puis réessayez.',
     unreadable: 'Le stockage ne répond pas. Rien n’a été supprimé : relancez Shadehour.',
     newerFormat:
-      'Ces données viennent d’un Shadehour plus récent. Elles restent intactes : mettez l’app à jour.',
+      'Ces données viennent d’une version plus récente. Elles restent intactes : mettez l’application à jour.',
     damaged:
-      'Les données sont abîmées. Ce qui est lisible s’affiche, et l’original reste sur le téléphone.',
+      'Les données sont endommagées. Ce qui est lisible s’affiche, et l’original reste sur le téléphone.',
   },
 }

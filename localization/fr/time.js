@@ -21,7 +21,7 @@ export default {
       extreme: 'Extrême',
     },
   },
-  arc: { label: 'Soleil sur sa course', highest: 'Au plus haut : {{elevation}} à {{time}}' },
+  arc: { label: 'Soleil sur sa course', highest: 'Au plus haut : {{elevation}} à {{time}}' },
   date: {
     title: 'Choisir une date',
     calendar: 'Calendrier',

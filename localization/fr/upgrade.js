@@ -13,11 +13,11 @@ export default {
       detail: 'Vous avez utilisé votre aperçu gratuit. Pro calcule les heures de soleil à volonté.',
     },
     annualSunlight: {
-      name: 'Soleil annuel',
+      name: 'Soleil sur l’année',
       detail: 'Cartographiez un an de soleil sur chaque rue, jardin et toit.',
     },
     structures: {
-      name: 'Calcul d’ombre',
+      name: 'Calcul d’ombres',
       detail: 'Dessinez ou effacez un bâtiment, et voyez aussitôt les ombres changer.',
     },
     spotHeight: {
@@ -29,24 +29,24 @@ export default {
       detail: 'Voyez quand un point est au soleil, mois par mois et heure par heure.',
     },
     sunArc: {
-      name: 'Arc solaire',
-      detail: 'Faites glisser le soleil sur sa trajectoire pour régler l’heure.',
+      name: 'Course du soleil',
+      detail: 'Faites glisser le soleil le long de sa course pour régler l’heure.',
     },
     morePlaces: {
       name: 'Lieux illimités',
       detail:
-        'La formule gratuite garde trois lieux. Avec Pro, enregistrez et modifiez-en sans limite.',
+        'La formule gratuite garde trois lieux. Avec Pro, vous en enregistrez et en modifiez autant que vous voulez.',
     },
   },
   coverage:
-    'Les bâtiments ou les arbres ne sont fournis que pour ces zones : {{areas}}. Ailleurs, ajoutez gratuitement la vôtre depuis un fichier, ou dessinez-la avec Pro.',
+    'Les bâtiments ou les arbres ne sont fournis que pour ces zones : {{areas}}. Ailleurs, ajoutez gratuitement la vôtre depuis un fichier, ou dessinez-la avec Pro.',
   products: {
     month: { name: 'Mensuel', terms: 'par mois', buy: 'S’abonner pour {{price}} par mois' },
     year: { name: 'Annuel', terms: 'par an', buy: 'S’abonner pour {{price}} par an' },
     lifetime: { name: 'À vie', terms: 'en une fois', buy: 'Acheter pour {{price}}' },
   },
   smallPrint:
-    'L’abonnement se renouvelle automatiquement au même prix, sauf résiliation au moins 24 heures avant son terme, dans les abonnements de votre compte. La carte du jour fonctionne sans payer.',
+    'L’abonnement se renouvelle automatiquement au même prix, sauf résiliation au moins 24 heures avant son terme, dans les abonnements de votre compte. La carte du jour reste gratuite.',
   restore: 'Restaurer les achats',
   continue: 'Continuer',
   backToOffer: 'Revenir à l’offre',
@@ -57,7 +57,7 @@ export default {
     cancel: { title: 'Achat annulé', detail: 'Rien ne vous a été facturé.' },
     pending: {
       title: 'En attente d’approbation',
-      detail: 'Pro s’activera tout seul une fois le paiement approuvé. Inutile de racheter.',
+      detail: 'Pro s’activera automatiquement une fois le paiement approuvé. Inutile de racheter.',
     },
     error: {
       title: 'L’achat a échoué',
