@@ -22,9 +22,9 @@ function weeksOf(monthStart) {
 }
 
 function useWording() {
-  const { t } = useTranslation()
+  const { i18n } = useTranslation()
   return (day, options) =>
-    new Date(day).toLocaleDateString(t('locale'), { ...options, timeZone: 'UTC' })
+    new Date(day).toLocaleDateString(i18n.language, { ...options, timeZone: 'UTC' })
 }
 
 function DayCell({ day, isChosen, isInMonth, onPress }) {

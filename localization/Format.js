@@ -19,8 +19,7 @@ function formatNumber(value, locale, minimumFractionDigits, maximumFractionDigit
 }
 
 /** Turns each kind of figure into text. `t` translates the common strings. */
-export function createFormat({ t, units, uses24HourClock }) {
-  const locale = t('locale')
+export function createFormat({ t, locale, units, uses24HourClock }) {
   const number = (value, digits = 0) => formatNumber(value, locale, digits, digits)
 
   return {

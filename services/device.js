@@ -7,7 +7,7 @@ function usePreferences() {
   const locales = useLocales()
   const [calendar] = useCalendars()
   return {
-    languageCodes: locales.map((locale) => locale.languageCode),
+    languageTags: locales.map((locale) => locale.languageTag),
     // Britain's 'uk' system has miles on its roads, but metres for its buildings.
     units: locales[0].measurementSystem === 'us' ? 'imperial' : 'metric',
     uses24HourClock: calendar.uses24hourClock ?? true,

@@ -6,9 +6,13 @@ import { useSettings } from './useSettings'
 
 /** Words figures in the user's language, units and clock style. See localization/Format.js. */
 export function useFormat() {
-  const { t } = useTranslation()
+  const { t, i18n } = useTranslation()
   const { device } = useServices()
   const { uses24HourClock } = device.usePreferences()
   const { units } = useSettings()
-  return useMemo(() => createFormat({ t, units, uses24HourClock }), [t, units, uses24HourClock])
+  const locale = i18n.language
+  return useMemo(
+    () => createFormat({ t, locale, units, uses24HourClock }),
+    [t, locale, units, uses24HourClock]
+  )
 }

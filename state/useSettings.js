@@ -1,15 +1,15 @@
 import { useMemo } from 'react'
 import { I18nextProvider } from 'react-i18next'
-import { chooseLanguage, createI18n } from '../localization/i18n'
+import { chooseLocale, createI18n } from '../localization/i18n'
 import { useServices } from './useServices'
 import { useStoredField, useStoredUpdate } from './useStored'
 
 /** Gives the app the chosen language or, until there is one, the device's. */
 export function LanguageProvider({ children }) {
   const { device } = useServices()
-  const { languageCodes } = device.usePreferences()
-  const language = chooseLanguage([useStoredField('settings', 'language'), ...languageCodes])
-  const i18n = useMemo(() => createI18n(language), [language])
+  const { languageTags } = device.usePreferences()
+  const locale = chooseLocale(useStoredField('settings', 'language'), languageTags)
+  const i18n = useMemo(() => createI18n(locale), [locale])
   return <I18nextProvider i18n={i18n}>{children}</I18nextProvider>
 }
 

@@ -23,12 +23,17 @@ test('chosen units outlast a relaunch', async () => {
 test('the method page gives its lengths in the chosen units', async () => {
   await openSettings({ preferences: { units: 'imperial' } })
   await press('How figures are made')
-  expect(screen.getByText(/10\.8\sft a storey/)).toBeOnTheScreen()
+  expect(screen.getByText(/10\.8\sft a floor/)).toBeOnTheScreen()
 })
 
 test('the app speaks the first of the device’s languages that it knows', async () => {
-  await renderApp({ casters: [], preferences: { languageCodes: ['de', 'es', 'en'] } })
+  await renderApp({ casters: [], preferences: { languageTags: ['de-DE', 'es-MX', 'en-US'] } })
   expect(screen.getByRole('button', { name: 'Ajustes' })).toBeOnTheScreen()
+})
+
+test('dates follow the device’s region', async () => {
+  await renderApp({ casters: [], preferences: { languageTags: ['en-US'] } })
+  expect(screen.getByText(/^Mon, Jun 21 · /)).toBeOnTheScreen()
 })
 
 test('choosing a language changes the open page at once', async () => {

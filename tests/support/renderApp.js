@@ -20,7 +20,7 @@ import { rowsOf } from './stored'
 export const MAP_SIZE = { width: 390, height: 666 }
 
 const FRAME_MS = 50
-const DEVICE_PREFERENCES = { languageCodes: ['en'], units: 'metric', uses24HourClock: true }
+const DEVICE_PREFERENCES = { languageTags: ['en-GB'], units: 'metric', uses24HourClock: true }
 
 const measuredViews = new WeakSet()
 
@@ -56,7 +56,7 @@ export async function settle(durationMs = 1000) {
  * @param {object[]} [options.casters] served in place of the bundled areas
  * @param {'lifetime' | 'subscription'} [options.owns] what the user has bought
  * @param {object} [options.stored] the records in storage, by name
- * @param {object} [options.preferences] the device's `languageCodes`, `units`, `uses24HourClock`
+ * @param {object} [options.preferences] the device's `languageTags`, `units`, `uses24HourClock`
  */
 export function createServices({
   now = '2027-06-21T12:00:00+02:00',
