@@ -53,6 +53,18 @@ export default {
     estimateNote:
       'Where the file gives no height, it comes from the number of floors, from similar buildings nearby or from a typical value.',
   },
+  heightDoubt: {
+    unit: {
+      cause: 'Heights were read as metres',
+      remedy:
+        'The column “{{column}}” names no unit. If it holds feet, rename it “height_ft” and add the file again.',
+    },
+    unused: {
+      cause: 'The column “{{column}}” was not used',
+      remedy:
+        'If it holds heights above the ground, rename it “height_m” or “height_ft” and add the file again.',
+    },
+  },
   skipped: {
     title: 'Skipped',
     incomplete: 'Incomplete outlines',
@@ -74,6 +86,11 @@ export default {
       cause: 'The file has no buildings or trees',
       remedy:
         'Export an area that shows buildings. In GeoJSON, each outline needs a “building”, “height” or “levels” property.',
+    },
+    noOutlines: {
+      cause: 'The buildings have no outlines',
+      remedy:
+        'The file holds only points or pieces of them. In Overpass, end the query with “out geom;”.',
     },
     projected: {
       cause: 'The coordinates are not longitude and latitude',

@@ -54,6 +54,18 @@ export default {
     estimateNote:
       'Si el archivo no da una altura, se obtiene del número de plantas, de edificios cercanos parecidos o de un valor típico.',
   },
+  heightDoubt: {
+    unit: {
+      cause: 'Las alturas se leyeron en metros',
+      remedy:
+        'La columna «{{column}}» no indica la unidad. Si está en pies, cámbiale el nombre a «height_ft» y añade el archivo de nuevo.',
+    },
+    unused: {
+      cause: 'No se usó la columna «{{column}}»',
+      remedy:
+        'Si contiene alturas sobre el suelo, cámbiale el nombre a «height_m» o «height_ft» y añade el archivo de nuevo.',
+    },
+  },
   skipped: {
     title: 'Omitido',
     incomplete: 'Contornos incompletos',
@@ -79,6 +91,11 @@ export default {
       cause: 'El archivo no tiene edificios ni árboles',
       remedy:
         'Exporta una zona donde se vean edificios. En GeoJSON, cada contorno necesita una propiedad «building», «height» o «levels».',
+    },
+    noOutlines: {
+      cause: 'Los edificios no tienen contorno',
+      remedy:
+        'El archivo solo contiene puntos o fragmentos de ellos. En Overpass, termina la consulta con «out geom;».',
     },
     projected: {
       cause: 'Las coordenadas no son longitud y latitud',

@@ -54,6 +54,18 @@ export default {
     estimateNote:
       'Quand le fichier ne donne pas de hauteur, elle vient du nombre d’étages, de bâtiments voisins semblables ou d’une valeur courante.',
   },
+  heightDoubt: {
+    unit: {
+      cause: 'Les hauteurs ont été lues en mètres',
+      remedy:
+        'La colonne «\u00a0{{column}}\u00a0» n’indique pas d’unité. Si elle est en pieds, renommez-la «\u00a0height_ft\u00a0» et ajoutez de nouveau le fichier.',
+    },
+    unused: {
+      cause: 'La colonne «\u00a0{{column}}\u00a0» n’a pas été utilisée',
+      remedy:
+        'Si elle donne des hauteurs depuis le sol, renommez-la «\u00a0height_m\u00a0» ou «\u00a0height_ft\u00a0» et ajoutez de nouveau le fichier.',
+    },
+  },
   skipped: {
     title: 'Ignorés',
     incomplete: 'Contours incomplets',
@@ -79,6 +91,11 @@ export default {
       cause: 'Le fichier ne contient ni bâtiment ni arbre',
       remedy:
         'Exportez une zone où figurent des bâtiments. En GeoJSON, chaque contour doit avoir une propriété « building », « height » ou « levels ».',
+    },
+    noOutlines: {
+      cause: 'Les bâtiments n’ont pas de contour',
+      remedy:
+        'Le fichier n’en contient que des points ou des morceaux. Dans Overpass, terminez la requête par «\u00a0out geom;\u00a0».',
     },
     projected: {
       cause: 'Les coordonnées ne sont pas en longitude et latitude',

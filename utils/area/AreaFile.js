@@ -5,6 +5,7 @@ import { runInSlices } from '../jobs/Slices'
 import { stage } from '../jobs/Steps'
 import { buildingCastersOf } from './Buildings'
 import { featuresIn } from './Formats'
+import { findHeightDoubt } from './HeightDoubt'
 import { inventoryOf } from './Inventory'
 import { AreaFileRefusal } from './Refusal'
 
@@ -26,8 +27,8 @@ export function checkFile({ name, sizeBytes }) {
 }
 
 function creditFor(features) {
-  if (features[0].tags.has_parts) return OVERTURE_CREDIT
-  return features.some(({ id }) => id) ? OSM_CREDIT : null
+  if (features[0]?.tags.has_parts) return OVERTURE_CREDIT
+  return features.some(({ id, tags }) => id || 'osm_id' in tags) ? OSM_CREDIT : null
 }
 
 /** The ground that an extract was cut from. Beyond it, buildings are missing rather than absent. */
@@ -36,25 +37,29 @@ function cutExtentOf(outlines) {
   return bboxOf(outlines.map(({ middle }) => [middle.lon, middle.lat]))
 }
 
-/** `readAreaFile` as a generator that yields its progress. */
-export function* readAreaInSteps(text) {
+function reasonForNoCasters({ hasProjectedShapes, skipped }) {
+  if (hasProjectedShapes) return 'projected'
+  return skipped.incomplete > 0 ? 'noOutlines' : 'nothingCasts'
+}
+
+function* readInSteps(text) {
   const { features, statedBbox } = yield* stage(0, 0.5, featuresIn(text))
+  const credit = creditFor(features)
+  const heightDoubt = findHeightDoubt(features)
   const inventory = yield* stage(0.5, 0.85, inventoryOf(features))
   const { outlines, parts, trees, names, buildingCount, skipped } = inventory
   const buildings = yield* stage(0.85, 1, buildingCastersOf(outlines, parts))
   const casters = buildings.concat(trees)
-  if (casters.length === 0) {
-    throw new AreaFileRefusal(inventory.hasProjectedShapes ? 'projected' : 'nothingCasts')
-  }
-  const { addresses, spots } = names
+  if (casters.length === 0) throw new AreaFileRefusal(reasonForNoCasters(inventory))
   return {
     casters,
-    addresses,
-    spots,
+    addresses: names.addresses,
+    spots: names.spots,
     buildingCount,
     treeCount: trees.length,
     skipped,
-    credit: creditFor(features),
+    heightDoubt,
+    credit,
     surveyedBbox: statedBbox ?? cutExtentOf(outlines),
   }
 }
@@ -63,9 +68,9 @@ export function* readAreaInSteps(text) {
  * Reads OSM XML, Overpass JSON or GeoJSON without holding up the screen.
  * @param {string} text
  * @param {object} [options] `onProgress` (0 to 1) and `signal`, as for `runInSlices`
- * @returns a promise of `{casters, addresses, spots, buildingCount, treeCount, skipped, credit,
- * surveyedBbox}`, which rejects with an AreaFileRefusal when the file is of no use
+ * @returns a promise of `{casters, addresses, spots, buildingCount, treeCount, skipped,
+ * heightDoubt, credit, surveyedBbox}`, which rejects with an AreaFileRefusal when the file is of no use
  */
 export function readAreaFile(text, options) {
-  return runInSlices(readAreaInSteps(text), options)
+  return runInSlices(readInSteps(text), options)
 }

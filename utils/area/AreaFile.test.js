@@ -110,14 +110,30 @@ describe('OpenStreetMap exports', () => {
 describe('GeoJSON', () => {
   const house = boxFeature({ id: 1, height: 8 })
   const barn = boxFeature({ id: 1, height: 5 }, { eastM: 30 })
+  const repaired = {
+    type: 'GeometryCollection',
+    geometries: [{ type: 'LineString' }, house.geometry],
+  }
 
   test.each([
     ['a lone feature', JSON.stringify(house), 1],
     ['a list of features', JSON.stringify([house, barn]), 2],
     ['a feature on each line', `${JSON.stringify(house)}\r\n${JSON.stringify(barn)}\r\n`, 2],
+    ['a sequence with record separators', `\x1e${JSON.stringify(house)}\n`.repeat(3), 3],
+    ['an outline that a GIS repaired', geoJsonOf([{ ...house, geometry: repaired }]), 1],
     ['broken features beside a good one', geoJsonOf([null, { ...barn, geometry: null }, house]), 1],
   ])('%s is read', async (_, text, casterCount) => {
     expect(await idsIn(text)).toHaveLength(casterCount)
+  })
+
+  test.each([
+    { osm_id: null, building: 'yes', other_tags: '"roof:shape"=>"flat","height"=>"21"' },
+    { osm_id: 7, tags: { building: 'yes', height: '21' } },
+  ])('OpenStreetMap’s tags are read from within %j', async (properties) => {
+    expect(await readAreaFile(geoJsonOf([boxFeature(properties)]))).toMatchObject({
+      casters: [{ heightM: 21 }],
+      credit: '© OpenStreetMap contributors',
+    })
   })
 
   test('a MultiPolygon is one building with a caster for each polygon', async () => {
@@ -164,6 +180,9 @@ describe('the surveyed ground', () => {
 })
 
 describe('refusals', () => {
+  const wayWithNoCorners = { type: 'way', id: 1, nodes: [1, 2, 3, 1], tags: { building: 'yes' } }
+  const houseWith = (header) => JSON.stringify({ ...header, features: [boxFeature({ height: 9 })] })
+
   function buildingAt(x, y) {
     const ring = [
       [x, y],
@@ -179,6 +198,10 @@ describe('refusals', () => {
     ['white space', 'empty', ' \n'],
     ['no features', 'nothingCasts', geoJsonOf([])],
     ['only a park', 'nothingCasts', geoJsonOf([boxFeature({ leisure: 'park' })])],
+    ['Overpass’s "out center"', 'noOutlines', JSON.stringify({ elements: [wayWithNoCorners] })],
+    ['ArcGIS’s first page', 'damaged', houseWith({ properties: { exceededTransferLimit: true } })],
+    ['a WFS’s first page', 'damaged', houseWith({ numberMatched: 9000, numberReturned: 1 })],
+    ['Esri JSON', 'unknownFormat', houseWith({ geometryType: 'esriGeometryPolygon' })],
     ['UTM metres', 'projected', buildingAt(643000, 5069000)],
     ['metres from a site’s corner', 'projected', buildingAt(0, 0)],
     ['a renamed .pbf', 'pbf', '\0\0\0\r\n\tOSMHeader'],

@@ -6,7 +6,7 @@ import { toRadians, wrapLongitude } from '../geo/Angles'
 import { signedAreaOf } from '../geo/Rings'
 import { isOnGlobe } from './Geometry'
 
-export const METRES_PER_DEGREE = 111195
+const METRES_PER_DEGREE = 111195
 // OpenStreetMap's own precision: about a centimetre.
 export const UNITS_PER_DEGREE = 1e7
 const SIMPLIFY_TOLERANCE_M = 0.2

@@ -8,17 +8,19 @@ import { AreaFileRefusal } from './Refusal'
 
 const HEAD_LENGTH = 32
 const ARCHIVE_SIGNATURES = ['PK\x03\x04', '\x1f', 'BZh']
+// GeoJSON also comes as a sequence: a feature on each line, which may start with a record separator.
+const RECORD_SEPARATOR = '\x1e'
 
-/** GeoJSON also comes as a sequence, with one whole feature on each line. */
 function isSequence(text) {
-  const lineEnd = text.indexOf('\n')
-  if (lineEnd < 0 || text[lineEnd + 1] !== '{') return false
-  return text.slice(0, lineEnd).trimEnd().endsWith('}')
+  const [first, second = ''] = text.split('\n', 2)
+  return text[0] === RECORD_SEPARATOR || (first.trimEnd().endsWith('}') && second.startsWith('{'))
 }
 
 function parseJson(text) {
   try {
-    return JSON.parse(isSequence(text) ? `[${text.replace(/[\r\n]+/g, ',')}]` : text)
+    if (!isSequence(text)) return JSON.parse(text)
+    const lines = text.split('\n').map((line) => line.replace(RECORD_SEPARATOR, '').trim())
+    return JSON.parse(`[${lines.filter(Boolean)}]`)
   } catch (cause) {
     throw new AreaFileRefusal('damaged', { cause })
   }
@@ -35,9 +37,11 @@ function jsonFeaturesOf(parsed) {
   const isAsSpecified = parsed.features || parsed.elements || parsed[0]?.type
   const document = isAsSpecified ? parsed : withLowerCaseKeys(parsed)
   if (Array.isArray(document.elements)) return osmFeaturesOf(document)
-  if (Array.isArray(document.features)) return geoJsonFeaturesOf(document.features)
-  if (document.type === 'Feature') return geoJsonFeaturesOf([document])
-  if (document[0]?.type === 'Feature') return geoJsonFeaturesOf(document)
+  // Esri's own JSON has features too.
+  const isCollection = Array.isArray(document.features) && !document.geometryType
+  if (isCollection) return geoJsonFeaturesOf(document)
+  if (document.type === 'Feature') return geoJsonFeaturesOf({ features: [document] })
+  if (document[0]?.type === 'Feature') return geoJsonFeaturesOf({ features: document })
   throw new AreaFileRefusal('unknownFormat')
 }
 
@@ -59,6 +63,6 @@ export function* featuresIn(fileText) {
     const document = yield* stage(0, 0.85, parseOsmXml(text))
     return yield* stage(0.85, 1, osmFeaturesOf(document))
   }
-  if (text[0] === '{' || text[0] === '[') return yield* jsonFeaturesOf(parseJson(text))
+  if (['{', '[', RECORD_SEPARATOR].includes(text[0])) return yield* jsonFeaturesOf(parseJson(text))
   throw new AreaFileRefusal(reasonToRefuse(text.slice(0, HEAD_LENGTH)))
 }

@@ -3,6 +3,8 @@
 import Flatbush from 'flatbush'
 import { toRadians } from '../geo/Angles'
 import { forEachInSteps } from '../jobs/Steps'
+import { medianOf } from '../math/Median'
+import { sampleOf } from '../math/Sample'
 
 const NEIGHBOUR_COUNT = 7
 // With fewer, one tower would set the median.
@@ -10,6 +12,8 @@ const MIN_NEIGHBOUR_COUNT = 3
 const MAX_AREA_RATIO = 2
 // Ends the search round a building that has no like, which would otherwise cross the whole file.
 const MAX_CANDIDATES = 1000
+// Flatbush sorts all of its items in one call, which for more would hold up the screen.
+const MAX_KNOWN_COUNT = 20_000
 
 const DEFAULT_HEIGHT_M = 10
 const TYPES_BY_HEIGHT_M = [
@@ -22,16 +26,9 @@ const TYPES_BY_HEIGHT_M = [
 ]
 
 function defaultHeightOf({ type }) {
-  const [heightM] = TYPES_BY_HEIGHT_M.find(([, types]) => types.includes(type)) ?? [
-    DEFAULT_HEIGHT_M,
-  ]
+  const [heightM = DEFAULT_HEIGHT_M] =
+    TYPES_BY_HEIGHT_M.find(([, types]) => types.includes(type)) ?? []
   return { heightM, heightFrom: 'default' }
-}
-
-function medianOf(values) {
-  const sorted = [...values].sort((first, second) => first - second)
-  const middle = (sorted.length - 1) / 2
-  return (sorted[Math.floor(middle)] + sorted[Math.ceil(middle)]) / 2
 }
 
 const isAlike = (first, second) =>
@@ -42,7 +39,8 @@ const isAlike = (first, second) =>
  * @returns `outline => {heightM, heightFrom}`
  */
 export function* createHeightEstimator(outlines) {
-  const known = outlines.filter(({ height }) => height)
+  const withHeight = outlines.filter(({ height }) => height)
+  const known = sampleOf(withHeight, MAX_KNOWN_COUNT)
   if (known.length < MIN_NEIGHBOUR_COUNT) return defaultHeightOf
 
   const narrowing = Math.cos(toRadians(known[0].middle.lat))

@@ -1,29 +1,47 @@
 // Heights as people and open data sets write them.
 
+import { METRES_PER_FOOT } from '../units/Length'
+
 export const STOREY_HEIGHT_M = 3.3
-const METRES_PER_FOOT = 0.3048
 const INCHES_PER_FOOT = 12
 // Above these a value is a typing mistake or a code for "unknown", such as 9999.
 const MAX_HEIGHT_M = 900
 const MAX_LEVELS = 200
 
-const METRE_KEYS = [
+// These name no unit. They are read as metres, though some cities fill them with feet.
+export const UNITLESS_KEYS = [
   'height',
-  'height_m',
-  'heightm',
   'building_height',
   'bldg_height',
   'measuredheight',
   'tree_height',
+]
+const METRE_KEYS = [
+  'height_m',
+  'heightm',
+  'hgt_median_m',
   'hauteur',
   'hauteurenm',
   'altura',
   'hoehe',
+  'height_osm',
+  'height_google',
 ]
-// New York's footprints give `height_roof` in feet.
-const FOOT_KEYS = ['height_ft', 'height_feet', 'height_roof', 'heightroof']
-const LEVEL_KEYS = ['building_levels', 'levels', 'num_floors', 'floors', 'storeys', 'stories']
-export const HEIGHT_KEYS = [...METRE_KEYS, ...FOOT_KEYS, ...LEVEL_KEYS]
+// New York's footprints give `height_roof` in feet, and a shapefile cuts that to ten letters.
+const FOOT_KEYS = ['height_ft', 'height_feet', 'height_roof', 'height_roo', 'heightroof']
+const LEVEL_KEYS = [
+  'building_levels',
+  'levels',
+  'num_floors',
+  'numfloors',
+  'floors',
+  'storeys',
+  'stories',
+  'nb_etages',
+  'nombre_d_etages',
+  'numberoffloorsaboveground',
+]
+export const HEIGHT_KEYS = [...UNITLESS_KEYS, ...METRE_KEYS, ...FOOT_KEYS, ...LEVEL_KEYS]
 
 const NUMBER = String.raw`(\d+(?:[.,]\d*)?|[.,]\d+)`
 const BARE_NUMBER = new RegExp(`^${NUMBER}$`)
@@ -56,12 +74,17 @@ function firstPlausible(tags, keys, parse, max) {
   return null
 }
 
-/** The height in metres that tags give as a length, or null. */
-export function measuredHeightOf(tags) {
+/** The height in metres under a key whose unit is known, or null. */
+export function certainHeightOf(tags) {
   return (
     firstPlausible(tags, METRE_KEYS, parseLengthM, MAX_HEIGHT_M) ??
     firstPlausible(tags, FOOT_KEYS, parseFeetM, MAX_HEIGHT_M)
   )
+}
+
+/** The height in metres that tags give as a length, or null. */
+export function measuredHeightOf(tags) {
+  return certainHeightOf(tags) ?? firstPlausible(tags, UNITLESS_KEYS, parseLengthM, MAX_HEIGHT_M)
 }
 
 /** A building's `{heightM, heightFrom}` from its height or else its levels, or null. */

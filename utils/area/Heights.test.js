@@ -14,6 +14,8 @@ test.each([
   [{ height: `7'6"` }, 2.286],
   [{ Height: 12 }, 12],
   [{ height_ft: 40 }, 12.192],
+  [{ height: 40, height_m: 12.2 }, 12.2],
+  [{ height_osm: null, height_google: 14.6, levels: 3 }, 14.6],
   [{ height: 12, levels: 9 }, 12],
 ])('%j is a measured %d m', (properties, heightM) => {
   expect(heightOf(properties)).toEqual({ heightM: expect.closeTo(heightM), heightFrom: 'measured' })

@@ -16,6 +16,9 @@ function crownWidthOf({ footprint }) {
 test.each([
   { building: 'yes', leisure: 'sports_centre' },
   { has_parts: false, is_underground: false },
+  { release: 2, capture_dates_range: '3/1/2019-7/9/2019' },
+  { confidence: 0.8, full_plus_code: '8FQ6QR6R+2222' },
+  { stroke: '#555555', 'stroke-width': 2, fill: '#ff0000' },
   { roof_type: 'Flat', height: 29 },
   { roof_type: 'Flat', height: null },
   { BLDG_USE: 'Shop' },
@@ -33,6 +36,7 @@ test.each([
   { name: 'Town Green' },
   { amenity: 'parking', building: null, height: null },
   { building: 'no', height: 9 },
+  { building: 'demolished', height: 9 },
   { '@id': 'way/1', amenity: 'fountain', height: 9 },
 ])('an outline with %j is not a building', (properties) => {
   expect(sort(boxFeature(properties)).outlines).toEqual([])
@@ -88,6 +92,16 @@ test('a tagged crown has its own width', () => {
 test.each([{ Species: 'Tilia' }, { spc_latin: 'Acer' }, { scientific_name: null }])(
   'a point with %j is a tree from a city’s list',
   (properties) => expect(sort(pointFeature(properties)).trees).toHaveLength(1)
+)
+
+test.each([{ spc_latin: null, status: 'Stump' }, { species: 'Vacant site (small)' }])(
+  'a site with %j has no tree',
+  (properties) => expect(sort(pointFeature(properties)).trees).toEqual([])
+)
+
+test.each([{ species: 'Tilia', height: 14 }, { tree_height: 14 }])(
+  'an outline with %j is a crown',
+  (properties) => expect(sort(boxFeature(properties)).trees).toMatchObject([{ heightM: 14 }])
 )
 
 test('a point with only a height is not a tree', () => {

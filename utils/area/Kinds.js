@@ -22,13 +22,20 @@ const BUILDING_WORD = /building|bldg|footprint|b[aâ]timent|edificio|geb(ae|ä)u
 const TREE_CATEGORY = /^(tree|canopy)$/i
 const SPECIES_KEY =
   /species|genus|^spc_|(scientific|botanical|latin)_?name|esp[eè]ce|especie|gattung/
+// Each building of Overture, of Microsoft's US footprints and of Google's has one of these.
+const BUILDING_SET_KEYS = ['has_parts', 'capture_dates_range', 'full_plus_code']
+// Ids, and the colours that geojson.io adds.
+const MEANINGLESS_KEY = /id$|^(fill|stroke)$/
+const ABSENT_BUILDING = /^(proposed|demolished|destroyed|collapsed|razed)$/i
+// Tree lists keep the sites where a tree once stood, or could.
+const ABSENT_TREE = /^(stump|removed|vacant( site.*)?|planting site.*)$/i
 
 const hasKeyLike = (tags, pattern) => Object.keys(tags).some((key) => pattern.test(key))
 const hasCategory = (tags, pattern) =>
   CATEGORY_KEYS.some((key) => tags[key] && pattern.test(tags[key]))
 
 function taggedKindOf(tags) {
-  if (isSet(tags.building)) return 'building'
+  if (isSet(tags.building)) return ABSENT_BUILDING.test(tags.building) ? null : 'building'
   if (isSet(tags.building_part)) return 'part'
   const natural = tags.natural?.toLowerCase()
   if (natural === 'tree') return 'tree'
@@ -36,18 +43,21 @@ function taggedKindOf(tags) {
   return isWood ? 'wood' : null
 }
 
-/** Whether tags hold nothing but ids and numbers. */
+/** Whether tags hold no words about what they describe. */
 const isBare = (tags) =>
-  Object.entries(tags).every(([key, value]) => key.endsWith('id') || !Number.isNaN(Number(value)))
+  Object.keys(tags).every((key) => MEANINGLESS_KEY.test(key) || !Number.isNaN(Number(tags[key])))
+
+const isCrown = (tags) =>
+  Object.keys(tags).some((key) => tags[key] && (key === 'tree_height' || SPECIES_KEY.test(key)))
 
 function outlineKindOf(tags) {
-  // Each of Overture's buildings has this, whatever else it lacks.
-  if (tags.has_parts) return 'building'
+  if (BUILDING_SET_KEYS.some((key) => key in tags)) return 'building'
   const isOtherThing =
     OTHER_THING_KEYS.some((key) => isSet(tags[key])) || hasCategory(tags, GROUND_CATEGORY)
   const saysNo = Boolean(tags.building)
   if (isOtherThing || saysNo) return null
-  if (statedHeightOf(tags) || hasCategory(tags, BUILDING_WORD)) return 'building'
+  if (statedHeightOf(tags)) return isCrown(tags) ? 'tree' : 'building'
+  if (hasCategory(tags, BUILDING_WORD)) return 'building'
   // In a table with a building column, a blank there means something else.
   if ('building' in tags) return null
   if (HEIGHT_KEYS.some((key) => key in tags) || hasKeyLike(tags, BUILDING_WORD)) return 'building'
@@ -58,7 +68,8 @@ function hintedKindOf(tags, geometryType) {
   if (hasCategory(tags, TREE_CATEGORY)) return 'tree'
   if (/Polygon$/.test(geometryType)) return outlineKindOf(tags)
   const isInTreeList = hasKeyLike(tags, SPECIES_KEY) && !('natural' in tags)
-  return /Point$/.test(geometryType) && isInTreeList ? 'tree' : null
+  if (!/Point$/.test(geometryType) || !isInTreeList) return null
+  return Object.values(tags).some((value) => ABSENT_TREE.test(value)) ? null : 'tree'
 }
 
 /**

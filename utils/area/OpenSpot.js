@@ -1,5 +1,6 @@
 import { bboxContains, middleOf } from '../geo/Bbox'
 import { distanceBetweenM } from '../geo/Distance'
+import { medianOf } from '../math/Median'
 import { buildScene } from '../shadow/Scene'
 import { surfaceAt } from '../shadow/Surface'
 import { decodeTile } from './Tiles'
@@ -20,9 +21,10 @@ const ELBOW_ROOM = [
 /** The item nearest to the median of the items' points, which a few far-off ones don't move. */
 function mostCentral(items, pointOf) {
   const points = items.map(pointOf)
-  const medianOf = (axis) =>
-    points.map((point) => point[axis]).sort((a, b) => a - b)[Math.floor(points.length / 2)]
-  const median = { lat: medianOf('lat'), lon: medianOf('lon') }
+  const median = {
+    lat: medianOf(points.map(({ lat }) => lat)),
+    lon: medianOf(points.map(({ lon }) => lon)),
+  }
   const distancesM = points.map((point) => distanceBetweenM(point, median))
   return items[distancesM.indexOf(Math.min(...distancesM))]
 }

@@ -1,8 +1,10 @@
 // Lengths are stored in metres. `units` is 'metric' or 'imperial', and only changes what is shown.
 
+export const METRES_PER_FOOT = 0.3048
+
 const UNITS = {
   metric: { unit: 'm', sizeM: 1 },
-  imperial: { unit: 'ft', sizeM: 0.3048 },
+  imperial: { unit: 'ft', sizeM: METRES_PER_FOOT },
 }
 
 /** A length as `{value, unit}` in the user's units, unrounded. `unit` is 'm' or 'ft'. */
