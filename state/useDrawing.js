@@ -1,5 +1,6 @@
 import { createContext, useContext, useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { metresPerPointAt } from '../utils/camera/Ground'
 import {
   faultOfNewCorner,
   faultOfOutline,
@@ -9,7 +10,7 @@ import {
 } from '../utils/draw/Outline'
 import { toMetres } from '../utils/units/Length'
 import { showError } from './Notices'
-import { useCamera } from './useCamera'
+import { useCameraRig } from './useCamera'
 import { useEntitlement } from './useEntitlement'
 import { useFormat } from './useFormat'
 import { useServices } from './useServices'
@@ -34,7 +35,7 @@ function useFaultNotice() {
 export function DrawingProvider({ children }) {
   const { device } = useServices()
   const { units } = useSettings()
-  const { metresPerPoint } = useCamera()
+  const rig = useCameraRig()
   const isAllowed = useEntitlement().allows('structures')
   const structures = useStructures()
   const showFault = useFaultNotice()
@@ -66,7 +67,8 @@ export function DrawingProvider({ children }) {
   }
 
   function addCorner(point) {
-    const cornerFault = faultOfNewCorner(vertices, point, SAME_SPOT_PT * metresPerPoint)
+    const sameSpotM = SAME_SPOT_PT * metresPerPointAt(rig.getView().camera)
+    const cornerFault = faultOfNewCorner(vertices, point, sameSpotM)
     if (cornerFault) showFault(cornerFault)
     else copy.reshape([...vertices, point])
   }

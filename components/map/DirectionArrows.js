@@ -1,3 +1,5 @@
+import { memo } from 'react'
+import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Svg, { Circle, G, Path } from 'react-native-svg'
 import { toDegrees } from '../../utils/geo/Angles'
@@ -17,16 +19,17 @@ const LOOKS = {
   sunset: { color: colors.sunset, widthPt: 2, headPt: 8, labelClass: 'bg-floating' },
 }
 
-function Arrow({ kind, tip }) {
+// The parts take plain numbers and are memoised, so that a scrub redraws only the sun's.
+const Arrow = memo(function Arrow({ kind, x, y }) {
   const { color, widthPt, headPt } = LOOKS[kind]
-  const lengthPt = Math.hypot(tip.x, tip.y) - widthPt
+  const lengthPt = Math.hypot(x, y) - widthPt
   const neckPt = lengthPt - headPt
   const barbPt = headPt * HEAD_SPREAD
   const shaft = `M${CROSSHAIR_RADIUS_PT} 0 H${neckPt}`
   const path = `${shaft} M${lengthPt} 0 L${neckPt} ${-barbPt} V${barbPt} Z`
   return (
     <G
-      transform={`rotate(${toDegrees(Math.atan2(tip.y, tip.x)).toFixed(2)})`}
+      transform={`rotate(${toDegrees(Math.atan2(y, x)).toFixed(2)})`}
       strokeLinecap='round'
       strokeLinejoin='round'
     >
@@ -34,11 +37,13 @@ function Arrow({ kind, tip }) {
       <Path d={path} fill={color} stroke={color} strokeWidth={widthPt} />
     </G>
   )
-}
+})
 
-function ArrowLabel({ kind, label, description, labelCenter }) {
+const ArrowLabel = memo(function ArrowLabel({ kind, direction, x, y }) {
+  const { t } = useTranslation('map')
+  const name = t(`arrow.${kind}`)
   const { tone, labelClass } = LOOKS[kind]
-  const transform = [{ translateX: labelCenter.x }, { translateY: labelCenter.y }]
+  const transform = [{ translateX: x }, { translateY: y }]
   return (
     <View className='absolute items-center justify-center' style={[LABEL_BOX, { transform }]}>
       <View className={`rounded-full px-2 py-0.5 ${labelClass}`}>
@@ -46,18 +51,18 @@ function ArrowLabel({ kind, label, description, labelCenter }) {
           variant='caption'
           tone={tone}
           isCompact
-          aria-label={description}
+          aria-label={t('arrowTowards', { name, direction })}
           className='font-bold'
         >
-          {label}
+          {name}
         </Typography>
       </View>
     </View>
   )
-}
+})
 
 /** An open ring, so that the sun or shade at the very centre shows through. */
-function Crosshair() {
+const Crosshair = memo(function Crosshair() {
   return (
     <G fill='none'>
       <Circle r={CROSSHAIR_RADIUS_PT} stroke={colors.white} strokeWidth={5} />
@@ -65,7 +70,7 @@ function Crosshair() {
       <Circle r={1.5} fill={colors.ink} />
     </G>
   )
-}
+})
 
 /** The crosshair in the middle of its parent, with arrows from `layOutArrows` and their labels. */
 export default function DirectionArrows({ arrows }) {
@@ -77,12 +82,12 @@ export default function DirectionArrows({ arrows }) {
         viewBox={`${-SIZE_PT / 2} ${-SIZE_PT / 2} ${SIZE_PT} ${SIZE_PT}`}
       >
         {[...arrows].reverse().map(({ kind, tip }) => (
-          <Arrow key={kind} kind={kind} tip={tip} />
+          <Arrow key={kind} kind={kind} {...tip} />
         ))}
         <Crosshair />
       </Svg>
-      {arrows.map((arrow) => (
-        <ArrowLabel key={arrow.kind} {...arrow} />
+      {arrows.map(({ kind, direction, labelCenter }) => (
+        <ArrowLabel key={kind} kind={kind} direction={direction} {...labelCenter} />
       ))}
     </View>
   )

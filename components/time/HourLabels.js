@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { timelinePtBetween } from '../../utils/time/TimelineDays'
 import Typography from '../controls/Typography'
 import { LABELS_TOP_PT } from './TimelineLayout'
@@ -8,7 +9,7 @@ const LABEL_WIDTH_PT = 96
 const ROW_STYLE = { top: LABELS_TOP_PT, bottom: 0 }
 
 /** One day's labels, each centred on its hour. */
-export default function HourLabels({ day, position }) {
+function HourLabels({ day, position }) {
   const { dayStart, dayEnd, fullHours } = day
   return (
     <TimelineRow start={dayStart} end={dayEnd} position={position} style={ROW_STYLE}>
@@ -31,3 +32,5 @@ export default function HourLabels({ day, position }) {
     </TimelineRow>
   )
 }
+
+export default memo(HourLabels)

@@ -1,5 +1,4 @@
 import { useMemo } from 'react'
-import { useTranslation } from 'react-i18next'
 import DirectionArrows from '../../components/map/DirectionArrows'
 import { useCamera } from '../../state/useCamera'
 import { useCenterSun } from '../../state/useCenterSun'
@@ -20,7 +19,6 @@ function horizonArrowsOf(daylight, point) {
 
 /** The crosshair, with arrows towards the sun while it is up, and to where it rises and sets. */
 export default function CenterArrows() {
-  const { t } = useTranslation('map')
   const format = useFormat()
   const { camera, viewport } = useCamera()
   const { daylight } = useViewedDay()
@@ -34,11 +32,10 @@ export default function CenterArrows() {
   if (isDrawing) return <DirectionArrows arrows={[]} />
 
   const sunArrows = isSunUp(sun) ? [{ kind: 'sun', bearingDeg: sun.azimuthDeg }] : []
-  const arrows = [...sunArrows, ...horizonArrows].map(({ kind, bearingDeg }) => {
-    const label = t(`arrow.${kind}`)
-    const description = t('arrowTowards', { name: label, direction: format.compass(bearingDeg) })
-    return { kind, bearingDeg, label, description }
-  })
+  const arrows = [...sunArrows, ...horizonArrows].map((arrow) => ({
+    ...arrow,
+    direction: format.compass(arrow.bearingDeg),
+  }))
 
   return <DirectionArrows arrows={layOutArrows(arrows, { headingDeg, tiltDeg }, viewport)} />
 }

@@ -1,4 +1,4 @@
-import { useMemo } from 'react'
+import { memo, useMemo } from 'react'
 import { View } from 'react-native'
 import PlacePin from '../../components/places/PlacePin'
 import { useCamera } from '../../state/useCamera'
@@ -8,20 +8,12 @@ import { useSheet } from '../../state/useSheet'
 import { layOutPins } from '../../utils/places/PinLayout'
 import GroundMarker from '../map/GroundMarker'
 
-/** The saved places in view. A tap opens a place's report, but while drawing it sets a corner. */
-export default function PlacePins() {
-  const { places } = usePlaces()
-  const { camera, viewport } = useCamera()
+/** A tap opens the place's report, but while drawing it sets a corner. */
+const Pin = memo(function Pin({ place: { name, lat, lon }, isNamed }) {
   const { isDrawing } = useDrawing()
   const { openSheet } = useSheet()
-  // Reversed, so that the pins nearest the middle, which get the names, are drawn on top.
-  const pins = useMemo(
-    () => layOutPins(places, camera, viewport).reverse(),
-    [places, camera, viewport]
-  )
-
-  return pins.map(({ place: { id, name, lat, lon }, isNamed }) => (
-    <GroundMarker key={id} point={{ lat, lon }} anchor='bottom'>
+  return (
+    <GroundMarker point={{ lat, lon }} anchor='bottom'>
       <View pointerEvents={isDrawing ? 'none' : 'auto'}>
         <PlacePin
           name={name}
@@ -30,5 +22,18 @@ export default function PlacePins() {
         />
       </View>
     </GroundMarker>
-  ))
+  )
+})
+
+/** The saved places in view. */
+export default function PlacePins() {
+  const { places } = usePlaces()
+  const { camera, viewport } = useCamera()
+  // Reversed, so that the pins nearest the middle, which get the names, are drawn on top.
+  const pins = useMemo(
+    () => layOutPins(places, camera, viewport).reverse(),
+    [places, camera, viewport]
+  )
+
+  return pins.map(({ place, isNamed }) => <Pin key={place.id} place={place} isNamed={isNamed} />)
 }

@@ -1,6 +1,8 @@
 // What a scrub and a pan may cost, in renders and in Skia objects.
 
 import { screen } from '@testing-library/react-native'
+import PlacePin from '../components/places/PlacePin'
+import HourLabels from '../components/time/HourLabels'
 import { BERLIN } from '../dev/location.fake'
 import FakeMapView from '../dev/MapView.fake'
 import MapControls from '../screens/home/MapControls'
@@ -11,6 +13,8 @@ import MapScreen from '../screens/MapScreen'
 import DaylightReadout from '../screens/time/DaylightReadout'
 import NowButton from '../screens/time/NowButton'
 import { boxCaster } from './support/casters'
+import { panMap } from './support/gestures'
+import { makePlaces } from './support/places'
 import { renderApp } from './support/renderApp'
 import { dragTimelineLeft } from './support/viewedTime'
 
@@ -19,7 +23,7 @@ const MAST = boxCaster({ center: BERLIN, widthM: 6, depthM: 6, heightM: 200 })
 /** The names of those of the components that render during the action. */
 async function renderedDuring(action, components) {
   // A render hands its first child a new props object.
-  const childPropsOf = (Component) => screen.UNSAFE_getByType(Component).children[0].props
+  const childPropsOf = (Component) => screen.UNSAFE_getAllByType(Component)[0].children[0].props
   const before = components.map(childPropsOf)
   await action()
   return components
@@ -41,4 +45,20 @@ test('once the map has left the present, a scrub re-renders neither Now nor the 
   await scrubAnHour()
 
   expect(await renderedDuring(scrubAnHour, [NowButton, TipBanner])).toEqual([])
+})
+
+test('a scrub leaves the sunrise arrow’s label as it is', async () => {
+  await renderApp({ casters: [MAST] })
+  const { props } = screen.getByLabelText(/^Sunrise direction/)
+
+  await scrubAnHour()
+
+  expect(screen.getByLabelText(/^Sunrise direction/).props === props).toBe(true)
+})
+
+test('a pan that comes to rest re-renders no toolbar, hour label or pin', async () => {
+  const parts = [MapScreen, MapToolbar, HourLabels.type, PlacePin]
+  await renderApp({ casters: [MAST], stored: { places: makePlaces(1, BERLIN) } })
+
+  expect(await renderedDuring(() => panMap({ x: 40 }), parts)).toEqual([])
 })
