@@ -50,7 +50,7 @@ export default function DevApp({ services }) {
   if (!choices) return null
   return (
     <View style={styles.fill}>
-      <View style={styles.fill} aria-hidden={isMenuOpen}>
+      <View collapsable={false} style={styles.fill} aria-hidden={isMenuOpen}>
         {isRunning && <App key={launchCount} services={services} />}
       </View>
       {isMenuOpen ? (

@@ -34,7 +34,8 @@ export default function Navigator() {
       onReady={() => SplashScreen.hide()}
     >
       <StatusBar style='light' />
-      <View className='flex-1' aria-hidden={hasOpenSheet}>
+      {/* A collapsed view that becomes hidden would detach and reattach its screens, map and all. */}
+      <View collapsable={false} className='flex-1' aria-hidden={hasOpenSheet}>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name='Map' component={MapScreen} />
           <Stack.Screen name='Search' component={SearchScreen} />

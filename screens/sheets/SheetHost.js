@@ -38,6 +38,8 @@ export default function SheetHost() {
     return (
       <View
         key={id}
+        // Or a phone would reattach the sheet's views each time that it is hidden or shown.
+        collapsable={false}
         aria-hidden={!isInFront}
         style={[StyleSheet.absoluteFill, isInFront ? styles.inFront : styles.behind]}
       >
