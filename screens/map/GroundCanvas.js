@@ -40,7 +40,8 @@ export default function GroundCanvas({ origin: { lat, lon }, tint, testID, child
 
   return (
     <View pointerEvents='none' style={StyleSheet.absoluteFill}>
-      <Canvas testID={testID} style={StyleSheet.absoluteFill}>
+      {/* An iPhone's default, P3, would convert the hours that the heat map keeps as colours. */}
+      <Canvas testID={testID} colorSpace='srgb' style={StyleSheet.absoluteFill}>
         <Group clip={logoCorner} invertClip>
           <Group clip={groundRect}>
             <Group matrix={matrix}>{children}</Group>
