@@ -54,7 +54,8 @@ module.exports = {
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 120, backgroundColor: BACKGROUND },
     ],
-    ['expo-localization', { supportedLocales: ['en', 'fr', 'es'] }],
+    // A phone set to Arabic or Hebrew would otherwise mirror the timeline and the map's pins.
+    ['expo-localization', { supportedLocales: ['en', 'fr', 'es'], supportsRTL: false }],
     [
       'expo-location',
       {
