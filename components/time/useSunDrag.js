@@ -4,7 +4,7 @@ import { interpolate, useSharedValue } from 'react-native-reanimated'
 import { TOUCH_TARGET_PT } from '../theme'
 
 // With the screen's margin, this leaves room for Android's Back swipe.
-const SIDE_GAP_PT = 12
+const SIDE_GAP_PT = 20
 
 /** A touch on the arc's sun picks it up where it is. A touch anywhere else brings the sun there. */
 export function useSunDrag({ instants, xsPt }, { position, hold, release }) {

@@ -7,7 +7,7 @@ import { TIMELINE_MS_PER_PT } from '../../utils/time/TimelineDays'
 
 const ACTIVATION_PT = 2
 // A swipe that starts this close to the screen's side is Android's Back.
-const SYSTEM_EDGE_PT = 24
+const SYSTEM_EDGE_PT = 32
 // A shorter or slower drag is an adjustment, and ends on the very minute that the finger left.
 const FLING_MIN_DISTANCE_PT = 80
 const FLING_MIN_SPEED_PT_PER_S = 300
