@@ -1,32 +1,40 @@
+import { useState } from 'react'
 import { View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
-import { useSharedValue } from 'react-native-reanimated'
 import { TOUCH_TARGET_PT } from '../theme'
 
 // Less than the map's pan needs, so that the corner moves and the map doesn't.
 const DRAG_START_PT = 4
-const NO_SHIFT = { x: 0, y: 0 }
+
+/** The handle moves with the finger, so only positions in the window measure a drag. */
+function createGrip() {
+  let start = null
+  return {
+    take(event) {
+      start = event
+    },
+    shiftOf: ({ absoluteX, absoluteY }) => ({
+      x: absoluteX - start.absoluteX,
+      y: absoluteY - start.absoluteY,
+    }),
+  }
+}
 
 /**
  * A corner of an outline, with a thumb-sized target around it. `onTap`, `onDrag` and `onDrop` get
  * a shift `{x, y}` in points from the corner. `onRelease` follows every touch, however it ends.
  */
 export default function CornerHandle({ label, isLast, onTap, onDrag, onDrop, onRelease }) {
-  // The handle moves with the finger, so only positions in the window measure a drag.
-  const touchedAt = useSharedValue(NO_SHIFT)
-  const shiftOf = ({ absoluteX, absoluteY }) => ({
-    x: absoluteX - touchedAt.get().x,
-    y: absoluteY - touchedAt.get().y,
-  })
+  const [grip] = useState(createGrip)
 
   const drag = Gesture.Pan()
     .withTestId(`${label} drag`)
     .runOnJS(true)
     .minDistance(DRAG_START_PT)
     .maxPointers(1)
-    .onBegin(({ absoluteX, absoluteY }) => touchedAt.set({ x: absoluteX, y: absoluteY }))
-    .onUpdate((event) => onDrag(shiftOf(event)))
-    .onEnd((event, isLifted) => isLifted && onDrop(shiftOf(event)))
+    .onBegin(grip.take)
+    .onUpdate((event) => onDrag(grip.shiftOf(event)))
+    .onEnd((event, isLifted) => isLifted && onDrop(grip.shiftOf(event)))
     .onFinalize(onRelease)
   const tap = Gesture.Tap()
     .withTestId(`${label} tap`)
