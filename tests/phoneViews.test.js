@@ -1,0 +1,74 @@
+// Where a phone treats our views otherwise than Chromium, in which they are looked at.
+
+import { screen } from '@testing-library/react-native'
+import { getWarnings } from 'react-native-css-interop/test'
+import { TOWER } from './support/drawing'
+import { longPressMap } from './support/gestures'
+import { applyClasses, layOut } from './support/phoneLayout'
+import { press, typeInto } from './support/renderApp'
+import { climbToFloor, openReport, renderParis } from './support/report'
+
+const SMALL_PHONE = { width: 320, height: 568, textScale: 1.3 }
+
+const findViews = (matches) =>
+  screen.UNSAFE_root.findAll((view) => typeof view.type === 'string' && matches(view))
+
+async function sizesOn(device) {
+  const boxes = await layOut(device)
+  return boxes.map(({ text, width, height }) => `${width}×${height} ${text.slice(0, 40)}`)
+}
+
+async function pressInTurn(...names) {
+  for (const name of names) await press(name)
+}
+
+async function chooseTwoTimes() {
+  await press('Layers')
+  await press('Hours of sun', 'radio')
+  await press(/^Between/, 'radio')
+}
+
+async function savePlace() {
+  await longPressMap()
+  await typeInto('Name', 'Balcony')
+  await press('Save')
+}
+
+const WAYS_TO = {
+  'the sun arc': () => press('Sun arc'),
+  'the drawing dock': () => press('Draw'),
+  'the question in the dock': () => pressInTurn('Draw', 'Corner', 'Cancel'),
+  'the list of structures': () => pressInTurn('Draw', 'Structures'),
+  'the date sheet': () => press('Date'),
+  'the layers sheet': chooseTwoTimes,
+  'the report': () => openReport().then(() => climbToFloor(2)),
+  'the sheet that saves a place': () => longPressMap(),
+  'the list of places': () => savePlace().then(() => press('Places')),
+  'a search': () => press('Search').then(() => typeInto('Search for a place', '48, 2')),
+  'adding an area': () => pressInTurn('Settings', 'Areas', 'Add an area'),
+}
+
+beforeEach(async () => {
+  applyClasses()
+  await renderParis({ owns: 'lifetime', stored: { structures: [TOWER] } })
+})
+
+// On a phone, a child that may grow also stretches a parent that should only fit its content.
+test.each(Object.keys(WAYS_TO))('%s is styled and laid out as in a browser', async (name) => {
+  await WAYS_TO[name]()
+  expect(getWarnings()).toEqual(new Map())
+  const browserSizes = await sizesOn({ ...SMALL_PHONE, isLikeBrowser: true })
+  expect(await sizesOn(SMALL_PHONE)).toEqual(browserSizes)
+})
+
+test('what a sheet hides is never collapsed, which would detach its views', async () => {
+  const mayBeHidden = ({ props }) => props['aria-hidden'] === false
+  const screens = findViews(mayBeHidden)
+  await press('Layers')
+  const flags = [...screens, ...findViews(mayBeHidden)].map(({ props }) => props.collapsable)
+  expect(new Set(flags)).toEqual(new Set([false]))
+})
+
+test('what lies on the ground is drawn in sRGB, which leaves a heat map’s hours as they are', () => {
+  expect(screen.getByTestId('shadow-canvas')).toHaveProp('colorSpace', 'srgb')
+})
