@@ -1,12 +1,11 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query'
 import * as SplashScreen from 'expo-splash-screen'
-import { useEffect, useState } from 'react'
 import { SystemBars } from 'react-native-edge-to-edge'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import NoticeHost from './components/controls/NoticeHost'
 import CrashGuard from './screens/CrashGuard'
 import Navigator from './screens/Navigator'
+import { QueryProvider } from './state/QueryProvider'
 import { CameraProvider } from './state/useCamera'
 import { DrawingProvider } from './state/useDrawing'
 import { EntitlementProvider } from './state/useEntitlement'
@@ -30,6 +29,7 @@ SplashScreen.preventAutoHideAsync()
 
 /** Outermost first: each may use the ones above it. */
 const SUBJECT_PROVIDERS = [
+  QueryProvider,
   NetworkProvider,
   SheetProvider,
   GestureActivityProvider,
@@ -47,18 +47,7 @@ const SUBJECT_PROVIDERS = [
 ]
 
 function Subjects({ children }) {
-  const [queryClient] = useState(() => new QueryClient())
-  useEffect(() => () => queryClient.clear(), [queryClient])
-  return (
-    <QueryClientProvider client={queryClient}>
-      {SUBJECT_PROVIDERS.reduceRight(
-        (inner, Provider) => (
-          <Provider>{inner}</Provider>
-        ),
-        children
-      )}
-    </QueryClientProvider>
-  )
+  return SUBJECT_PROVIDERS.reduceRight((inner, Provider) => <Provider>{inner}</Provider>, children)
 }
 
 /** The whole app. An entry hands in `services`, which is all that differs between builds. */

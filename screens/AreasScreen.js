@@ -9,9 +9,9 @@ import Page, { PageBody } from '../components/controls/Page'
 import Typography from '../components/controls/Typography'
 import { showError } from '../state/Notices'
 import { useAreaActions, useAreas } from '../state/useAreas'
-import { useCameraActions } from '../state/useCamera'
 import { useFormat } from '../state/useFormat'
 import { useSheet } from '../state/useSheet'
+import { useShowOnMap } from './map/useShowOnMap'
 
 function UnreadableAreas() {
   const { t } = useTranslation('areas')
@@ -34,23 +34,18 @@ function UnreadableAreas() {
 export default function AreasScreen({ navigation }) {
   const { t } = useTranslation('areas')
   const { areas, hasUnreadable } = useAreas()
-  const { flyTo } = useCameraActions()
+  const showOnMap = useShowOnMap()
   const { openSheet } = useSheet()
   const format = useFormat()
   const added = areas.filter(({ isBundled }) => !isBundled)
   const bundled = areas.filter(({ isBundled }) => isBundled)
-
-  function showOnMap({ center }) {
-    navigation.popTo('Map')
-    flyTo(center)
-  }
 
   const renderRow = (area) => (
     <AreaRow
       key={area.id}
       area={area}
       format={format}
-      onOpen={() => showOnMap(area)}
+      onOpen={() => showOnMap(area.center)}
       onEdit={() => openSheet('renameArea', { area })}
     />
   )

@@ -41,7 +41,7 @@ export default function MapScreen() {
               <SunBadge />
               <UvReadout />
             </View>
-            {!isDrawing && !isReportOpen && <MapBanner />}
+            <MapBanner isHidden={isDrawing || isReportOpen} />
             <View className='self-end'>
               <CompassControl />
             </View>

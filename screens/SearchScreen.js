@@ -6,10 +6,11 @@ import EmptyState from '../components/controls/EmptyState'
 import Page, { PageBody } from '../components/controls/Page'
 import ResultGroup from '../components/search/ResultGroup'
 import SearchField from '../components/search/SearchField'
-import { useCamera, useCameraActions } from '../state/useCamera'
+import { useCamera } from '../state/useCamera'
 import { useSuggestions } from '../state/useGeocoder'
 import { parseCoordinates } from '../utils/geo/Coordinates'
 import { isLink } from '../utils/geo/MapLinks'
+import { useShowOnMap } from './map/useShowOnMap'
 import CoordinateProblem from './search/CoordinateProblem'
 import NameResults from './search/NameResults'
 
@@ -23,7 +24,7 @@ const shorten = (angleDeg) => Number(angleDeg.toFixed(SHOWN_DECIMALS))
 /** Finds a place by its name or its coordinates, and flies the map there. */
 export default function SearchScreen({ navigation }) {
   const { t } = useTranslation('search')
-  const { flyTo } = useCameraActions()
+  const showOnMap = useShowOnMap()
   // As it was on arrival, or the list would reorder under the finger when the flight starts.
   const [near] = useState(useCamera().camera)
   const [text, setText] = useState('')
@@ -36,10 +37,9 @@ export default function SearchScreen({ navigation }) {
   const name = asked.status === 'notCoordinates' && !isLink(askedText) ? askedText : ''
   const answer = useSuggestions(name, near)
 
-  function showOnMap({ kind, areaId, lat, lon }) {
+  function choose({ kind, areaId, lat, lon }) {
     Keyboard.dismiss()
-    navigation.popTo('Map')
-    flyTo({ lat, lon, zoom: kind === 'town' && !areaId ? TOWN_ZOOM : undefined })
+    showOnMap({ lat, lon, zoom: kind === 'town' && !areaId ? TOWN_ZOOM : undefined })
   }
 
   function renderResults() {
@@ -47,7 +47,7 @@ export default function SearchScreen({ navigation }) {
       const { lat, lon } = typed
       const label = t('goTo', { lat: shorten(lat), lon: shorten(lon) })
       const result = { kind: 'coordinates', name: label, lat, lon }
-      return <ResultGroup title={t('coordinates')} results={[result]} onChoose={showOnMap} />
+      return <ResultGroup title={t('coordinates')} results={[result]} onChoose={choose} />
     }
     if (asked.status === 'outOfRange' || asked.status === 'ambiguous') {
       return <CoordinateProblem key={askedText} {...asked} />
@@ -57,7 +57,7 @@ export default function SearchScreen({ navigation }) {
         <EmptyState icon='link-outline' message={t('unreadableLink')} detail={t('advice.link')} />
       )
     }
-    return <NameResults text={name} answer={answer} onChoose={showOnMap} />
+    return <NameResults text={name} answer={answer} onChoose={choose} />
   }
 
   const field = (
@@ -65,7 +65,7 @@ export default function SearchScreen({ navigation }) {
       text={text}
       isSearching={answer.isSearching}
       onChangeText={setText}
-      onSubmit={() => (typed.status === 'ok' ? showOnMap(typed) : debounce.flush())}
+      onSubmit={() => (typed.status === 'ok' ? choose(typed) : debounce.flush())}
     />
   )
 

@@ -1,18 +1,14 @@
-import { FlashList } from '@shopify/flash-list'
 import { useTranslation } from 'react-i18next'
 import Button from '../components/controls/Button'
 import DiscButton from '../components/controls/DiscButton'
 import EmptyState from '../components/controls/EmptyState'
 import Page from '../components/controls/Page'
+import PageList from '../components/controls/PageList'
 import { useDrawing } from '../state/useDrawing'
-import { useEntitlement } from '../state/useEntitlement'
-import { useGate } from '../state/useGate'
+import { useGatedButton } from '../state/useGate'
 import { useStructures } from '../state/useStructures'
 import StructureItem from './draw/StructureItem'
 import UpgradeNotice from './upgrade/UpgradeNotice'
-
-// Lets the last card scroll clear of the undo notice.
-const LIST_PADDING = { paddingBottom: 80 }
 
 const renderItem = ({ item }) => <StructureItem structure={item} />
 
@@ -20,8 +16,6 @@ const renderItem = ({ item }) => <StructureItem structure={item} />
 export default function StructuresScreen({ navigation }) {
   const { t } = useTranslation('draw')
   const { structures } = useStructures()
-  const isLocked = !useEntitlement().allows('structures')
-  const gate = useGate()
   const drawing = useDrawing()
 
   function draw() {
@@ -29,13 +23,9 @@ export default function StructuresScreen({ navigation }) {
     navigation.popTo('Map')
   }
 
+  const { isLocked, onPress } = useGatedButton('structures', draw)
+  const drawButton = { label: t('list.draw'), icon: 'add', isLocked, onPress }
   const isEmpty = structures.length === 0
-  const drawButton = {
-    label: t('list.draw'),
-    icon: 'add',
-    isLocked,
-    onPress: () => gate('structures', draw),
-  }
 
   return (
     <Page
@@ -48,16 +38,13 @@ export default function StructuresScreen({ navigation }) {
           <Button {...drawButton} />
         </EmptyState>
       ) : (
-        <FlashList
+        <PageList
           data={structures}
           keyExtractor={(structure) => structure.id}
           renderItem={renderItem}
           ListHeaderComponent={
             isLocked ? <UpgradeNotice feature='structures' message={t('list.locked')} /> : null
           }
-          contentContainerStyle={LIST_PADDING}
-          // Otherwise undoing the first card's deletion would put it back above the visible part.
-          maintainVisibleContentPosition={{ disabled: true }}
         />
       )}
     </Page>

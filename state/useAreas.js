@@ -13,8 +13,6 @@ export function useAreas() {
       areas: await library.list(),
       hasUnreadable: await library.hasUnreadable(),
     }),
-    networkMode: 'always',
-    staleTime: Infinity,
   })
   return data
 }

@@ -15,8 +15,6 @@ export function useProducts() {
     queryKey: ['products', isOnline],
     queryFn: () =>
       isOnline ? pTimeout(billing.getProducts(), { milliseconds: PRODUCTS_LIMIT_MS }) : [],
-    networkMode: 'always',
-    retry: false,
     // A price is never shown from memory.
     gcTime: 0,
   })
@@ -39,7 +37,6 @@ export function usePurchase() {
   const { data, mutate, reset } = useMutation({
     ...TRANSACTION,
     mutationFn: (transact) => (isOnline ? transact().catch(() => 'unavailable') : 'unavailable'),
-    networkMode: 'always',
   })
 
   /** Asks the client, since a second tap can come before `isWaiting` has rendered. */

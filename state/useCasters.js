@@ -37,14 +37,10 @@ export function useCasters(bbox) {
     queryKey: [CASTERS_KEY, bbox],
     queryFn: load,
     enabled: bbox !== null,
-    // The data is on the device, but react-query would wait for a network.
-    networkMode: 'always',
     // Comparing thousands of footprints takes longer than loading them.
     structuralSharing: false,
-    staleTime: Infinity,
     // The source keeps recent tiles in memory itself, within a bound.
     gcTime: 0,
-    retry: false,
   })
 }
 

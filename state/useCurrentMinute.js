@@ -1,6 +1,5 @@
 import { useCallback, useEffect, useState } from 'react'
 import { floorToMinute, MINUTE_MS } from '../utils/time/Minutes'
-import { useOnForeground } from './useAppLifecycle'
 import { useServices } from './useServices'
 
 /** The present, as the start of its minute. */
@@ -15,9 +14,8 @@ export function useCurrentMinute() {
     return () => clearTimeout(timer)
   }, [reading, readClock])
 
+  // Timers stand still in the background, so the clock reports each return from it.
   useEffect(() => clock.subscribe(readClock), [clock, readClock])
-  // Timers stand still in the background.
-  useOnForeground(readClock)
 
   return floorToMinute(reading.now)
 }

@@ -15,3 +15,10 @@ export function useGate() {
     [allows, openSheet]
   )
 }
+
+/** `{isLocked, onPress}` for a button whose action is behind the gate. */
+export function useGatedButton(feature, action) {
+  const { allows } = useEntitlement()
+  const gate = useGate()
+  return { isLocked: !allows(feature), onPress: () => gate(feature, action) }
+}

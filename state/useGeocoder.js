@@ -21,9 +21,6 @@ function useQuestions() {
     // Reconnecting changes the key, so what failed before is asked again.
     queryKey: ['geocoder', ...key, isOnline],
     queryFn: () => pTimeout(ask(), { milliseconds: ANSWER_LIMIT_MS }),
-    networkMode: 'always',
-    staleTime: Infinity,
-    retry: false,
   })
   const onlineQuestion = (key, ask) =>
     question([...key, language], isOnline ? ask : () => Promise.reject(new Error('Offline')))

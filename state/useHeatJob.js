@@ -1,44 +1,28 @@
-import { useEffect, useEffectEvent, useState } from 'react'
+import { useCallback, useRef } from 'react'
 import { heatMapInSteps } from '../utils/heatMap/HeatMap'
-import { runInSlices } from '../utils/jobs/Slices'
-import { useGestureActivity } from './useGestureActivity'
-
-// Rendering the bar after every slice would take a good part of the job's own time.
-const PROGRESS_NOTCHES = 25
+import { useJob, useProgress } from './useJob'
 
 /**
- * Makes the heat map of `request`, and starts again when that changes; null stops it. The work
- * gives way to gestures. Returns the share that is done, from 0 to 1.
+ * Makes the heat map of `request`, and starts again when that changes; null stops it. `onEarly`
+ * gets each rough picture on the way. Returns the share that is done, from 0 to 1.
  */
 export function useHeatJob(request, { onEarly, onDone, onFail }) {
-  const { isActive } = useGestureActivity()
-  const [share, setShare] = useState(0)
-  const reportEarly = useEffectEvent(onEarly)
-  const reportDone = useEffectEvent(onDone)
-  const reportFailure = useEffectEvent(onFail)
+  const [share, setShare] = useProgress()
+  const lastEarly = useRef(null)
+  const createSteps = useCallback(() => heatMapInSteps(request), [request])
 
-  useEffect(() => {
-    if (!request) return undefined
-    const job = new AbortController()
-    const { signal } = job
-    let early = null
+  function onProgress(progress) {
+    if (!progress) return
+    setShare(progress.share)
+    if (progress.early !== lastEarly.current) onEarly(progress.early)
+    lastEarly.current = progress.early
+  }
 
-    function onProgress(progress) {
-      if (!progress) return
-      setShare(Math.floor(progress.share * PROGRESS_NOTCHES) / PROGRESS_NOTCHES)
-      if (progress.early !== early) reportEarly(progress.early)
-      early = progress.early
-    }
+  function onCleanUp() {
+    setShare(0)
+    lastEarly.current = null
+  }
 
-    runInSlices(heatMapInSteps(request), { onProgress, signal, isPaused: isActive }).then(
-      (heatMap) => !signal.aborted && reportDone(heatMap),
-      () => !signal.aborted && reportFailure()
-    )
-    return () => {
-      job.abort()
-      setShare(0)
-    }
-  }, [request, isActive])
-
+  useJob(request && createSteps, { onProgress, onDone, onFail, onCleanUp })
   return share
 }

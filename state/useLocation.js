@@ -21,7 +21,6 @@ export function LocationProvider({ children }) {
 
   const finding = useMutation({
     mutationFn: () => location.locate(),
-    networkMode: 'always',
     onSuccess({ status, lat, lon }, { askedAt, moveTo }) {
       setFailure(status === 'ok' ? null : { status, at: askedAt })
       // A slow fix must not pull the map away from where the user has gone since.

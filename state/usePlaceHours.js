@@ -28,8 +28,6 @@ export function usePlaceHours(place) {
     queryFn: ({ signal }) =>
       inTurn(() => runInSlices(surfaceHoursInSteps(scene, place, date), { signal })),
     enabled: scene !== null && restingPlace === place,
-    networkMode: 'always',
-    staleTime: Infinity,
   })
   return data
 }

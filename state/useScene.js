@@ -25,12 +25,9 @@ function useMappedScene({ origin, bbox }) {
     queryFn: ({ signal }) => runInSlices(buildSceneInSteps(casters.data, origin), { signal }),
     enabled: casters.isSuccess,
     placeholderData: keepPreviousData,
-    networkMode: 'always',
     structuralSharing: false,
-    staleTime: Infinity,
     // A scene can take tens of megabytes, so it goes as soon as nothing shows it.
     gcTime: 0,
-    retry: false,
   })
   return { latest: built.data ?? null, status: statusOf(casters, built), retry: casters.refetch }
 }

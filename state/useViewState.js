@@ -2,7 +2,7 @@ import { createContext, useCallback, useContext, useMemo, useRef, useState } fro
 import { useTranslation } from 'react-i18next'
 import { useDebouncedCallback } from 'use-debounce'
 import { showError } from './Notices'
-import { useOnLeave } from './useAppLifecycle'
+import { useOnLeave } from './useOnLeave'
 import { useStore } from './useStored'
 
 // Scrubbing changes the view sixty times a second, so it is written once it has come to rest.

@@ -3,9 +3,12 @@ import { BERLIN } from '../dev/location.fake'
 import FakeMapView from '../dev/MapView.fake'
 import { TEST_AREA } from '../dev/TestArea'
 import { takeConsoleComplaints } from './support/cleanConsole'
+import { longPressMap } from './support/gestures'
 import { pressSystemBack } from './support/phone'
 import { press, relaunch, renderApp, settle } from './support/renderApp'
+import { openReport } from './support/report'
 import { readStored } from './support/stored'
+import { dragTimelineLeft } from './support/viewedTime'
 
 const LOCATION_OFF = 'Location off – search or pan to a place'
 const TIMELINE_TIP = 'Drag the timeline to watch the shadows turn'
@@ -92,6 +95,26 @@ describe('banners', () => {
     const viewState = { centerLat: BERLIN.lat, centerLon: BERLIN.lon, zoom: 10 }
     await renderApp({ casters: TEST_AREA, stored: { viewState } })
     expect(screen.getByText('Zoom in to see shadows')).toBeOnTheScreen()
+  })
+
+  test('a dismissed warning stays away after the report has been open', async () => {
+    await renderApp({ at: LYON })
+    await press('Dismiss')
+    await openReport()
+    await press('Close')
+    expect(screen.queryByText('No building data here')).toBeNull()
+  })
+
+  test.each([
+    ['timeline', /^Drag the timeline/, () => dragTimelineLeft(60)],
+    ['longPress', /the map to save a place/, () => longPressMap().then(() => press('Close'))],
+    ['report', /^Tap the badge/, () => openReport().then(() => press('Close'))],
+  ])('the %s tip goes once it is followed', async (tip, text, follow) => {
+    const seenTips = ['timeline', 'longPress', 'report'].filter((other) => other !== tip)
+    await renderApp({ casters: TEST_AREA, stored: { settings: { seenTips } } })
+    expect(screen.getByText(text)).toBeOnTheScreen()
+    await follow()
+    expect(screen.queryByText(text)).toBeNull()
   })
 
   test('a dismissed tip stays away after a relaunch', async () => {

@@ -203,6 +203,14 @@ describe('an unavailable store', () => {
     expect(screen.getByText('Store unavailable')).toBeOnTheScreen()
   })
 
+  test('takes the price of a chosen product off the button', async () => {
+    const { network } = await openOffer()
+    await press(/^Lifetime/, 'radio')
+    act(() => network.setOnline(false))
+    await settle()
+    expect(screen.queryByText(/€/)).toBeNull()
+  })
+
   test('is all that the release’s Billing reports', async () => {
     const services = await renderApp({ casters: [], billing: releaseBilling })
     await press('Draw')

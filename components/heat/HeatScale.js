@@ -1,6 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { toPercent } from '../controls/Percent'
 import Typography from '../controls/Typography'
 import { heatRamp } from '../theme'
 
@@ -26,7 +27,7 @@ export default function HeatScale({ leastText, mostText, markedShare }) {
         {markedShare !== undefined && (
           <View
             className='absolute -ml-[3px] h-4 w-1.5 rounded-full border border-ink bg-white'
-            style={{ left: `${Math.min(1, markedShare) * 100}%` }}
+            style={{ left: toPercent(Math.min(1, markedShare)) }}
           />
         )}
       </View>

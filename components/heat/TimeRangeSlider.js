@@ -3,37 +3,35 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 import { CLOCK_MINUTES, moveEnd, nearestEndTo, NOTCH_MINUTES } from '../../utils/heatMap/TimeRange'
+import Adjustable from '../controls/Adjustable'
+import { toPercent } from '../controls/Percent'
 import Typography from '../controls/Typography'
 import { bandColors } from '../theme'
 
 const ENDS = ['fromMinute', 'toMinute']
-const STEPS_MINUTES = { increment: NOTCH_MINUTES, decrement: -NOTCH_MINUTES }
-const STEP_ACTIONS = Object.keys(STEPS_MINUTES).map((name) => ({ name }))
 // Half a handle, so that one at either end of the day stays inside the control.
 const INSET_PT = 12
 // A drag must start sideways: up and down scrolls the sheet.
 const SIDEWAYS_PT = [-3, 3]
 
-const percentOf = (minutes) => `${(minutes / CLOCK_MINUTES) * 100}%`
+const percentOf = (minutes) => toPercent(minutes / CLOCK_MINUTES)
 const stretchStyle = (from, to) => ({ left: percentOf(from), width: percentOf(to - from) })
 
 /** One end's time, which a screen reader adjusts a notch at a time. */
 function EndReadout({ label, text, onStep }) {
   return (
-    <View
-      accessible
-      accessibilityRole='adjustable'
-      aria-label={label}
-      aria-valuetext={text}
-      accessibilityActions={STEP_ACTIONS}
-      onAccessibilityAction={({ nativeEvent }) => onStep(STEPS_MINUTES[nativeEvent.actionName])}
+    <Adjustable
+      label={label}
+      valueText={text}
+      step={NOTCH_MINUTES}
+      onStep={onStep}
       className='flex-row items-baseline gap-2'
     >
       <Typography variant='body' tone='muted'>
         {label}
       </Typography>
       <Typography variant='readout'>{text}</Typography>
-    </View>
+    </Adjustable>
   )
 }
 

@@ -1,6 +1,6 @@
 import { View } from 'react-native'
+import { toPercent } from '../controls/Percent'
 import Typography from '../controls/Typography'
-import { toPercent } from './SpellBar'
 
 /** The hour labels of one or more SpellBars. Screen readers get the times as text elsewhere. */
 export default function HourAxis({ axis, formatHour, className = '' }) {

@@ -1,11 +1,9 @@
 import { View } from 'react-native'
+import { toPercent } from '../controls/Percent'
 import { spotColors } from '../theme'
-
-export const toPercent = (share) => `${share * 100}%`
 
 /** One day's sun and shade over the night's colour, along an hour axis. `markedHour` is optional. */
 export default function SpellBar({ spells, axis, markedHour, className = '' }) {
-  const markedShare = axis.shareAt(markedHour)
   return (
     <View className={`overflow-hidden ${className}`} style={{ backgroundColor: spotColors.night }}>
       {spells.map(({ state, fromHour, toHour }, index) => (
@@ -26,8 +24,11 @@ export default function SpellBar({ spells, axis, markedHour, className = '' }) {
           style={{ left: toPercent(axis.shareAt(hour)) }}
         />
       ))}
-      {markedShare >= 0 && (
-        <View className='absolute h-full w-0.5 bg-white' style={{ left: toPercent(markedShare) }} />
+      {markedHour !== undefined && (
+        <View
+          className='absolute h-full w-0.5 bg-white'
+          style={{ left: toPercent(axis.shareAt(markedHour)) }}
+        />
       )}
     </View>
   )

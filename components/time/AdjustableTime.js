@@ -1,21 +1,9 @@
-import { View } from 'react-native'
 import { MINUTE_MS } from '../../utils/time/Minutes'
+import Adjustable from '../controls/Adjustable'
 
-const STEPS_MS = { increment: 15 * MINUTE_MS, decrement: -15 * MINUTE_MS }
-const ACTIONS = Object.keys(STEPS_MS).map((name) => ({ name }))
+const STEP_MS = 15 * MINUTE_MS
 
-/** Lets a screen reader read the time control inside it, and step it through `onStep(stepMs)`. */
-export default function AdjustableTime({ label, valueText, onStep, children }) {
-  return (
-    <View
-      accessible
-      accessibilityRole='adjustable'
-      aria-label={label}
-      aria-valuetext={valueText}
-      accessibilityActions={ACTIONS}
-      onAccessibilityAction={({ nativeEvent }) => onStep(STEPS_MS[nativeEvent.actionName])}
-    >
-      {children}
-    </View>
-  )
+/** An Adjustable for the viewed time, whose `onStep` gets milliseconds. */
+export default function AdjustableTime(adjustableProps) {
+  return <Adjustable step={STEP_MS} {...adjustableProps} />
 }

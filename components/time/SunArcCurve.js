@@ -16,6 +16,10 @@ const AnimatedPath = Animated.createAnimatedComponent(Path)
 const HALO_RADIUS_PT = 18
 const SUN_RADIUS_PT = 7
 
+const styles = StyleSheet.create({
+  sun: { position: 'absolute', left: -HALO_RADIUS_PT, top: -HALO_RADIUS_PT },
+})
+
 const pathThrough = (xsPt, ysPt) => `M${xsPt.map((x, index) => `${x},${ysPt[index]}`).join('L')}`
 
 /** The sky between the horizon and the part of the curve above it. */
@@ -117,7 +121,3 @@ export default function SunArcCurve({ plot, position, widthPt, heightPt }) {
     </>
   )
 }
-
-const styles = StyleSheet.create({
-  sun: { position: 'absolute', left: -HALO_RADIUS_PT, top: -HALO_RADIUS_PT },
-})

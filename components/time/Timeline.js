@@ -18,6 +18,15 @@ const LABEL_FADE = {
   end: { x: 1, y: 0 },
 }
 
+const styles = StyleSheet.create({
+  bands: { height: BANDS_HEIGHT_PT },
+  gloss: { position: 'absolute', width: '100%', height: BANDS_HEIGHT_PT },
+  labelFade: { position: 'absolute', width: '100%', top: LABELS_TOP_PT, bottom: 0 },
+  mark: { top: 1, alignItems: 'center' },
+  strip: { top: STRIP_TOP_PT, height: STRIP_HEIGHT_PT },
+  needle: { top: -1, height: LABELS_TOP_PT + 1 },
+})
+
 function LockedDay({ day, position }) {
   return (
     <TimelineRow start={day.dayStart} end={day.dayEnd} position={position} style={styles.bands}>
@@ -82,12 +91,3 @@ function Timeline({ days, point, now, scrubber, onlyDay, onPassLimit, Strip }) {
 }
 
 export default memo(Timeline)
-
-const styles = StyleSheet.create({
-  bands: { height: BANDS_HEIGHT_PT },
-  gloss: { position: 'absolute', width: '100%', height: BANDS_HEIGHT_PT },
-  labelFade: { position: 'absolute', width: '100%', top: LABELS_TOP_PT, bottom: 0 },
-  mark: { top: 1, alignItems: 'center' },
-  strip: { top: STRIP_TOP_PT, height: STRIP_HEIGHT_PT },
-  needle: { top: -1, height: LABELS_TOP_PT + 1 },
-})

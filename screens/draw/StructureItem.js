@@ -1,8 +1,6 @@
-import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import StructureCard from '../../components/draw/StructureCard'
 import { showUndo } from '../../state/Notices'
-import { useCameraActions } from '../../state/useCamera'
 import { useDrawing } from '../../state/useDrawing'
 import { useEntitlement } from '../../state/useEntitlement'
 import { useFormat } from '../../state/useFormat'
@@ -11,16 +9,16 @@ import { useSheet } from '../../state/useSheet'
 import { useStructures } from '../../state/useStructures'
 import { viewOfOutline } from '../../utils/draw/OutlineView'
 import { kindOfStructure } from '../../utils/draw/StructureList'
+import { useShowOnMap } from '../map/useShowOnMap'
 
 /** A structure's card, and what each of its controls does. */
 export default function StructureItem({ structure }) {
   const { t } = useTranslation('draw')
   const format = useFormat()
-  const navigation = useNavigation()
   const gate = useGate()
   const isLocked = !useEntitlement().allows('structures')
   const { openSheet } = useSheet()
-  const { flyTo } = useCameraActions()
+  const showOnMap = useShowOnMap()
   const { setOff, remove, putBack } = useStructures()
   const drawing = useDrawing()
 
@@ -30,10 +28,7 @@ export default function StructureItem({ structure }) {
   const isOn = !isLocked && !structure.isOff
   const whyOff = t(isLocked ? 'list.inactive' : 'list.off')
 
-  function show() {
-    flyTo(viewOfOutline(structure.vertices))
-    navigation.popTo('Map')
-  }
+  const show = () => showOnMap(viewOfOutline(structure.vertices))
 
   function edit() {
     if (kind === 'correction') return openSheet('correctHeight', { correction: structure })

@@ -29,8 +29,11 @@ function dataWarningOf({ status, centerCoverage }, isZoomedOut) {
   return null
 }
 
-/** The one banner: location first, then missing data, then tips. */
-export default function MapBanner() {
+/**
+ * The one banner: location first, then missing data, then tips. It stays mounted while `isHidden`,
+ * so that it remembers what was dismissed and sees which tips are followed.
+ */
+export default function MapBanner({ isHidden }) {
   const { t } = useTranslation('home')
   const { navigate } = useNavigation()
   const { camera, isZoomedOut } = useCamera()
@@ -43,7 +46,8 @@ export default function MapBanner() {
   const warning = [location.problem, dataWarningOf(scene, isZoomedOut)].find(
     (name) => name && !isDismissed(name)
   )
-  if (!warning) return scene.status === 'ready' && <TipBanner />
+  if (!warning) return scene.status === 'ready' && <TipBanner isHidden={isHidden} />
+  if (isHidden) return null
 
   const toAreas = { action: t('banner.seeAreas'), onPress: () => navigate('Areas') }
   const waysOut = {

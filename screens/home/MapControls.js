@@ -4,8 +4,7 @@ import { ActivityIndicator, View } from 'react-native'
 import DiscButton from '../../components/controls/DiscButton'
 import ArcIcon from '../../components/home/ArcIcon'
 import { colors } from '../../components/theme'
-import { useEntitlement } from '../../state/useEntitlement'
-import { useGate } from '../../state/useGate'
+import { useGatedButton } from '../../state/useGate'
 import { useLocation } from '../../state/useLocation'
 import HeatPanel from '../heat/HeatPanel'
 import DaylightShortcut from '../time/DaylightShortcut'
@@ -14,15 +13,14 @@ import SunArcPanel from '../time/SunArcPanel'
 /** What floats above the dock: the sun arc, the heat map's panel and two round buttons. */
 export default function MapControls() {
   const { t } = useTranslation('home')
-  const { allows } = useEntitlement()
-  const gate = useGate()
   const { isLocating, locate } = useLocation()
   const [wantsArc, setWantsArc] = useState(false)
-  const isArcOpen = wantsArc && allows('sunArc')
+  const arcButton = useGatedButton('sunArc', () => setWantsArc(true))
+  const isArcOpen = wantsArc && !arcButton.isLocked
 
   return (
     <View pointerEvents='box-none' className='gap-2'>
-      <SunArcPanel isOpen={isArcOpen} />
+      {isArcOpen && <SunArcPanel />}
       <View pointerEvents='box-none' className='flex-row items-end gap-2'>
         <View pointerEvents='box-none' className='flex-1 gap-2'>
           <DaylightShortcut />
@@ -32,8 +30,8 @@ export default function MapControls() {
           label={t('sunArc')}
           surface={isArcOpen ? 'filled' : 'floating'}
           aria-expanded={isArcOpen}
-          isLocked={!allows('sunArc')}
-          onPress={() => gate('sunArc', () => setWantsArc(!isArcOpen))}
+          isLocked={arcButton.isLocked}
+          onPress={isArcOpen ? () => setWantsArc(false) : arcButton.onPress}
         >
           <ArcIcon />
         </DiscButton>

@@ -3,17 +3,15 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import ToolButton from '../../components/controls/ToolButton'
 import { useDrawing } from '../../state/useDrawing'
-import { useEntitlement } from '../../state/useEntitlement'
-import { useGate } from '../../state/useGate'
+import { useGatedButton } from '../../state/useGate'
 import { useSheet } from '../../state/useSheet'
 
 export default function MapToolbar() {
   const { t } = useTranslation('home')
   const { navigate } = useNavigation()
   const { openSheet } = useSheet()
-  const { allows } = useEntitlement()
-  const gate = useGate()
-  const drawing = useDrawing()
+  const drawButton = useGatedButton('structures', useDrawing().start)
+  const dateButton = useGatedButton('otherDays', () => openSheet('date'))
 
   return (
     <View role='toolbar' className='flex-row'>
@@ -22,18 +20,8 @@ export default function MapToolbar() {
         label={t('toolbar.settings')}
         onPress={() => navigate('Settings')}
       />
-      <ToolButton
-        icon='pencil-outline'
-        label={t('toolbar.draw')}
-        isLocked={!allows('structures')}
-        onPress={() => gate('structures', () => drawing.start())}
-      />
-      <ToolButton
-        icon='calendar-outline'
-        label={t('toolbar.date')}
-        isLocked={!allows('otherDays')}
-        onPress={() => gate('otherDays', () => openSheet('date'))}
-      />
+      <ToolButton icon='pencil-outline' label={t('toolbar.draw')} {...drawButton} />
+      <ToolButton icon='calendar-outline' label={t('toolbar.date')} {...dateButton} />
       <ToolButton
         icon='layers-outline'
         label={t('toolbar.layers')}

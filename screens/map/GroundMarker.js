@@ -9,6 +9,18 @@ import { toScreen } from '../../utils/camera/Projection'
 const BOX_PT = 240
 const OUT_OF_SIGHT = { x: -BOX_PT, y: -BOX_PT }
 
+const styles = StyleSheet.create({
+  box: {
+    position: 'absolute',
+    left: -BOX_PT / 2,
+    width: BOX_PT,
+    height: BOX_PT,
+    alignItems: 'center',
+  },
+  center: { top: -BOX_PT / 2, justifyContent: 'center' },
+  bottom: { top: -BOX_PT, justifyContent: 'flex-end' },
+})
+
 /** Keeps its child's middle, or with `anchor='bottom'` its foot, on a `{lat, lon}`. */
 export default function GroundMarker({ point: { lat, lon }, anchor = 'center', children }) {
   const position = useLiveValue(
@@ -27,15 +39,3 @@ export default function GroundMarker({ point: { lat, lon }, anchor = 'center', c
     </Animated.View>
   )
 }
-
-const styles = StyleSheet.create({
-  box: {
-    position: 'absolute',
-    left: -BOX_PT / 2,
-    width: BOX_PT,
-    height: BOX_PT,
-    alignItems: 'center',
-  },
-  center: { top: -BOX_PT / 2, justifyContent: 'center' },
-  bottom: { top: -BOX_PT, justifyContent: 'flex-end' },
-})

@@ -1,26 +1,19 @@
-import { useNavigation } from '@react-navigation/native'
 import SwipeToDelete from '../../components/controls/SwipeToDelete'
 import PlaceRow from '../../components/places/PlaceRow'
-import { useCameraActions } from '../../state/useCamera'
 import { useEntitlement } from '../../state/useEntitlement'
 import { useFormat } from '../../state/useFormat'
 import { useSheet } from '../../state/useSheet'
+import { useShowOnMap } from '../map/useShowOnMap'
 import PlaceHours from './PlaceHours'
 import { useDeletePlace } from './useDeletePlace'
 
 /** One place of the list. `olderCount` is how many places were saved before it. */
 export default function PlaceItem({ place, olderCount }) {
-  const navigation = useNavigation()
-  const { flyTo } = useCameraActions()
+  const showOnMap = useShowOnMap()
   const { allows } = useEntitlement()
   const { openSheet } = useSheet()
   const deletePlace = useDeletePlace()
   const format = useFormat()
-
-  function showOnMap() {
-    navigation.popTo('Map')
-    flyTo(place)
-  }
 
   return (
     <SwipeToDelete itemId={place.id} onDelete={() => deletePlace(place)}>
@@ -29,7 +22,7 @@ export default function PlaceItem({ place, olderCount }) {
           name={place.name}
           whereabouts={place.address ?? format.coordinates(place)}
           isReadOnly={!allows('morePlaces', { placeCount: olderCount })}
-          onOpen={() => !isSwiping && showOnMap()}
+          onOpen={() => !isSwiping && showOnMap(place)}
           onEdit={() => openSheet('renamePlace', { place, olderCount })}
           onDelete={() => deletePlace(place)}
         >

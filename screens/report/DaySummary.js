@@ -4,9 +4,8 @@ import Button from '../../components/controls/Button'
 import Typography from '../../components/controls/Typography'
 import HourAxis from '../../components/spot/HourAxis'
 import SpellBar from '../../components/spot/SpellBar'
-import { useEntitlement } from '../../state/useEntitlement'
 import { useFormat } from '../../state/useFormat'
-import { useGate } from '../../state/useGate'
+import { useGatedButton } from '../../state/useGate'
 import { useSheet } from '../../state/useSheet'
 import { useSpot } from '../../state/useSpot'
 import { useViewedDay, useViewedTime } from '../../state/useViewedTime'
@@ -20,12 +19,11 @@ export default function DaySummary() {
   const { t } = useTranslation('spot')
   const format = useFormat()
   const words = useSpotWords()
-  const { allows } = useEntitlement()
-  const gate = useGate()
   const { openSheet } = useSheet()
   const { instant } = useViewedTime()
   const { timeZone } = useViewedDay()
   const { day } = useSpot()
+  const dateButton = useGatedButton('otherDays', () => openSheet('date'))
 
   const spells = clockSpellsOf(day, timeZone)
   const axis = hourAxisFor(spells)
@@ -48,9 +46,9 @@ export default function DaySummary() {
         <Button
           kind='secondary'
           label={format.date(instant, timeZone)}
-          isLocked={!allows('otherDays')}
+
           className='max-w-[55%]'
-          onPress={() => gate('otherDays', () => openSheet('date'))}
+          {...dateButton}
         />
       </View>
       <View className='gap-1'>

@@ -37,7 +37,7 @@ export default function UpgradeSheet({ feature, onUnlocked }) {
   const { closeSheet } = useSheet()
   const { status, products, retry } = useProducts()
   const { buy, restore, isWaiting, result, clearResult } = usePurchase()
-  const [choice, setChoice] = useState(null)
+  const [chosenId, setChosenId] = useState(null)
 
   useOnClosing(() => {
     if (isPro) onUnlocked?.()
@@ -65,7 +65,7 @@ export default function UpgradeSheet({ feature, onUnlocked }) {
     )
   }
 
-  const product = choice ?? products[0]
+  const product = products.find(({ id }) => id === chosenId) ?? products[0]
   const button = product
     ? { label: productText(t, product, 'buy'), onPress: () => buy(product.id) }
     : {
@@ -79,7 +79,11 @@ export default function UpgradeSheet({ feature, onUnlocked }) {
       <Offer feature={feature} onRestore={restore}>
         {status === 'loading' && <StoreWait />}
         {status === 'ready' && (
-          <ProductChoice products={products} chosen={product} onChoose={setChoice} />
+          <ProductChoice
+            products={products}
+            chosen={product}
+            onChoose={({ id }) => setChosenId(id)}
+          />
         )}
         {status === 'unavailable' && (
           <View className='rounded-2xl bg-page'>

@@ -14,7 +14,8 @@ const SIDE_INSET_PT = 13
 const SHORT_SCREEN_PT = 700
 const HEIGHTS_PT = { shortScreen: 72, tallScreen: 96 }
 
-function OpenPanel() {
+/** The viewed day's sun arc, over the height and time of its peak. */
+export default function SunArcPanel() {
   const { t } = useTranslation('time')
   const format = useFormat()
   const { width, height } = useWindowDimensions()
@@ -50,9 +51,4 @@ function OpenPanel() {
       </AdjustableTime>
     </FloatingPanel>
   )
-}
-
-/** Closed, it doesn't listen to the viewed time at all. */
-export default function SunArcPanel({ isOpen }) {
-  return isOpen ? <OpenPanel /> : null
 }
