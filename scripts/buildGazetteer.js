@@ -12,6 +12,8 @@ const OUTPUT_PATH = 'assets/data/gazetteer.json'
 const LANGUAGES = ['en', 'fr', 'es']
 // Historical, abandoned and destroyed places.
 const FORMER_PLACE_CODES = ['PPLH', 'PPLCH', 'PPLQ', 'PPLW']
+// Sections of a city, such as Chinatown, and the seats of its numbered districts.
+const DISTRICT_CODES = ['PPLX', 'PPLA5']
 // The dump lists many seats of government with a population of 0.
 const MIN_POPULATION = 1000
 // Below this, a name such as LOZ is an airport's code and not what people call the town.
@@ -133,6 +135,7 @@ function buildGazetteer(towns, regionNames) {
       lons: towns.map(({ lon }) => lon),
       populations: towns.map(({ population }) => population),
       regionIds: towns.map(({ regionKey }) => regionKeys.indexOf(regionKey)),
+      districtIds: [...towns.keys()].filter((id) => DISTRICT_CODES.includes(towns[id].featureCode)),
     },
     regions,
     countries: Object.fromEntries(countryCodes.map((code) => [code, describeCountry(code)])),

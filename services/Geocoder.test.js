@@ -134,6 +134,8 @@ describe('reverse lookup', () => {
   test.each([
     ['the Eiffel Tower', 48.8584, 2.2945, 'Paris, France'],
     ['a suburb’s own centre', 48.8352, 2.2409, 'Boulogne-Billancourt, France'],
+    ['a district’s own centre', 41.4036, 2.1744, 'Barcelona, Spain'],
+    ['a numbered district', 45.74, 4.87, 'Lyon, France'],
     ['a point just across longitude 180', -16.5, -179.99, 'Labasa, Fiji'],
     ['the South Pole', -90, 0, 'Ushuaia, Argentina'],
   ])('names the town for %s', async (_, lat, lon, expected) => {

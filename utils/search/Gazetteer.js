@@ -32,6 +32,7 @@ function firstIndexFrom(sorted, value) {
 export function openGazetteer({ towns, regions, countries, nameIndex }) {
   const { lats, lons, populations, regionIds } = towns
   const names = towns.names.split('\n')
+  const districtIds = new Set(towns.districtIds)
 
   function townOf(id) {
     const region = regions[regionIds[id]]
@@ -61,12 +62,13 @@ export function openGazetteer({ towns, regions, countries, nameIndex }) {
     return []
   }
 
+  /** Districts are left out, since "Chinatown, United States" would not say where a point is. */
   function townsWithin(point, radiusM) {
     const bbox = bboxAround(point, radiusM)
     const found = []
     for (let id = firstIndexFrom(lats, bbox.south); lats[id] <= bbox.north; id++) {
       const center = { lat: lats[id], lon: lons[id] }
-      if (!bboxContains(bbox, center)) continue
+      if (!bboxContains(bbox, center) || districtIds.has(id)) continue
       const distanceM = distanceBetweenM(point, center)
       if (distanceM <= radiusM) found.push({ town: townOf(id), distanceM })
     }
