@@ -1,6 +1,6 @@
 import { createContext, useContext, useEffect, useMemo, useReducer } from 'react'
 import { useTranslation } from 'react-i18next'
-import { figureAt, stalenessOf } from '../utils/heatMap/HeatMap'
+import { figureAt, isOnHeatMap, stalenessOf } from '../utils/heatMap/HeatMap'
 import { reduceHeat, restoreHeat, statusOf } from '../utils/heatMap/HeatState'
 import { coverageAt } from '../utils/shadow/Coverage'
 import { showError } from './Notices'
@@ -49,10 +49,13 @@ export function HeatMapProvider({ children }) {
   const { isPro, spendHoursPreview } = useEntitlement()
   const { isDrawing } = useDrawing()
   const [state, dispatch] = useHeatState()
-  const { choice, heatMap, probedPoint } = state
+  const { choice, heatMap: latest, probedPoint } = state
   const { request, obstacle } = useHeatRequest(choice)
-  const staleness = heatMap && stalenessOf(heatMap, request)
+  const staleness = latest && stalenessOf(latest, request)
   const status = statusOf(state, { isPro, obstacle, staleness })
+  // The bare map beyond a heat map would read as sunshine, so the shadows come back there.
+  const isLeftBehind = latest && status !== 'computing' && !isOnHeatMap(latest, request.point)
+  const heatMap = isLeftBehind ? null : latest
 
   // The scene holds the outline being drawn, which changes with every corner.
   const canStart = status === 'computing' && request.scene && !isDrawing

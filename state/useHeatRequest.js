@@ -1,5 +1,6 @@
 import { useMemo } from 'react'
 import { periodInstantOf, whySunless } from '../utils/heatMap/Period'
+import { useAreas } from './useAreas'
 import { useCamera } from './useCamera'
 import { useScene } from './useScene'
 import { useStructures } from './useStructures'
@@ -27,14 +28,25 @@ export function useHeatRequest(choice) {
   const period = usePeriod(choice)
   const { camera: point, isZoomedOut, metresPerPoint, visibleBoundsIn } = useCamera()
   const { scene, status } = useScene()
+  const { areas } = useAreas()
   const { activeStructures: structures } = useStructures()
 
   return useMemo(() => {
     if (!period) return { request: null, obstacle: null }
     const bounds = scene && visibleBoundsIn(scene.frame)
-    const request = { period, point, structures, scene, bounds, metresPerPoint }
+    const request = { period, point, areas, structures, scene, bounds, metresPerPoint }
     if (isZoomedOut) return { request, obstacle: 'zoomedOut' }
     if (status === 'failed') return { request, obstacle: 'noScene' }
     return { request, obstacle: whySunless(period, point) }
-  }, [period, point, structures, scene, status, isZoomedOut, metresPerPoint, visibleBoundsIn])
+  }, [
+    period,
+    point,
+    areas,
+    structures,
+    scene,
+    status,
+    isZoomedOut,
+    metresPerPoint,
+    visibleBoundsIn,
+  ])
 }

@@ -106,7 +106,7 @@ describe('annual sunlight', () => {
     act(() => clock.set(clock.now() + 1000))
     await settle()
     await panMap({ x: 30 })
-    expect(screen.getByText('Out of date')).toBeOnTheScreen()
+    expect(screen.getByText('The map has moved')).toBeOnTheScreen()
   })
 
   test('shows its progress in the Layers sheet, and can be cancelled there', async () => {

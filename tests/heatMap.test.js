@@ -14,7 +14,7 @@ import {
   TREE,
 } from './support/heat'
 import { screenPositionOf } from './support/pinhole'
-import { pixelsOf } from './support/pixels'
+import { pixelsOf, readOverlay } from './support/pixels'
 import { press, settle } from './support/renderApp'
 
 const PRO = { owns: 'lifetime' }
@@ -197,6 +197,32 @@ describe('keeping current', () => {
     await settle()
     expect(screen.getByText('Mon 21 Jun · sunrise–sunset')).toBeOnTheScreen()
     expect(screen.getByText('Out of date')).toBeOnTheScreen()
+  })
+
+  test('a preview is not outdated by a change of language', async () => {
+    await renderTown()
+    await runPreview()
+    await press('Settings')
+    await press('Français', 'radio')
+    await press('English', 'radio')
+    await press('Back')
+    expect(screen.getByText('Tap the map for an exact figure')).toBeOnTheScreen()
+  })
+
+  test('a preview gives way to the shadows where the map has left it behind', async () => {
+    const farBlock = boxCaster({ center: BERLIN, eastM: 220, northM: -15, widthM: 99, heightM: 40 })
+    await renderTown({ casters: [farBlock] })
+    await runPreview()
+    await panMap({ x: -300 })
+    expect(readOverlay()(MAP_CENTER)).toBe('shadow')
+  })
+
+  test('a preview is still there when the map comes back to it', async () => {
+    await renderTown()
+    await runPreview()
+    await panMap({ x: -300 })
+    await panMap({ x: 300 })
+    expect(queryHeatMap()).not.toBeNull()
   })
 
   test('for Pro, erasing a building gives the street its sun back', async () => {

@@ -1,5 +1,5 @@
-// A heat map is made from a request `{period, point, structures, scene, bounds, metresPerPoint}`,
-// and keeps it, so that its legend and its figures always speak of what it shows.
+// A heat map is made from a request `{period, point, areas, structures, scene, bounds,
+// metresPerPoint}`, and keeps it, so that its legend and its figures always speak of what it shows.
 
 import { boundsAround, boundsOverlap } from '../geo/Bounds'
 import { coverageAt } from '../shadow/Coverage'
@@ -40,12 +40,18 @@ export function* heatMapInSteps(request) {
   return { ...base, hours: step.value, isFinal: true }
 }
 
+/** Names the areas and structures that cast, in a way that changes only when one of them does. */
+function sourcesOf({ areas, structures }) {
+  const versions = structures.map(({ id, updatedAt }) => `${id} ${updatedAt}`)
+  return [...areas.map(({ id }) => id), ...versions].join()
+}
+
 /**
  * How a heat map falls short of a request: 'outdated' when its figures would differ, 'moved' when
  * they are right but for other ground than the view's, and null when it is current.
  */
 export function stalenessOf({ request: made }, wanted) {
-  if (!isSamePeriod(made.period, wanted.period) || made.structures !== wanted.structures) {
+  if (!isSamePeriod(made.period, wanted.period) || sourcesOf(made) !== sourcesOf(wanted)) {
     return 'outdated'
   }
   const isSameSide = (side) =>
@@ -54,13 +60,19 @@ export function stalenessOf({ request: made }, wanted) {
   return isSameData && SIDES.every(isSameSide) ? null : 'moved'
 }
 
+export function isOnHeatMap({ request: { scene }, grid }, point) {
+  return boundsOverlap(grid, boundsAround(scene.frame.toLocal(point), 0))
+}
+
 /**
  * The figure for exactly this point, not for its cell; null off the heat map.
  * @returns `{point, surface, hours, yearHours}`. `hours` is null on uncovered ground, and only the
  *   annual map has `yearHours`.
  */
-export function figureAt({ request: { scene }, steps, grid }, point) {
-  if (!boundsOverlap(grid, boundsAround(scene.frame.toLocal(point), 0))) return null
+export function figureAt(heatMap, point) {
+  const { steps } = heatMap
+  const { scene } = heatMap.request
+  if (!isOnHeatMap(heatMap, point)) return null
   if (coverageAt(scene, point) === 'none') return { point, hours: null }
   const hours = sunHoursAt(scene, point, steps)
   const yearHours = steps.daysInYear ? hours * steps.daysInYear : null

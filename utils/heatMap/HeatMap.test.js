@@ -21,7 +21,8 @@ const LEAP_YEAR = { ...DAY, range: 'year', instant: Date.parse('2028-01-01T00:00
 const REQUEST = {
   period: DAY,
   point: center,
-  structures: [],
+  areas: [{ id: 'town', name: 'Town' }],
+  structures: [{ id: 'shed', updatedAt: '2027-01-01T00:00:00.000Z' }],
   scene,
   bounds: { minX: -320, minY: -320, maxX: 320, maxY: 320 },
   metresPerPoint: 1,
@@ -75,11 +76,17 @@ describe('a heat map', () => {
   test.each([
     ['outdated', 'another day', { period: { ...DAY, instant: LEAP_YEAR.instant } }],
     ['outdated', 'another range', { period: { ...DAY, range: 'nowToSunset' } }],
-    ['outdated', 'other structures', { structures: [{ id: 'shed' }] }],
+    ['outdated', 'a deleted structure', { structures: [] }],
+    ['outdated', 'an edited structure', { structures: [{ id: 'shed', updatedAt: 'later' }] }],
+    ['outdated', 'a deleted area', { areas: [] }],
     ['moved', 'another view', widerBy(5)],
     ['moved', 'a place that is still loading', { scene: null, bounds: null }],
   ])('is %s for %s', (staleness, _, change) => {
     expect(stalenessOf(heatMap, { ...REQUEST, ...change })).toBe(staleness)
+  })
+
+  test('stays current when an area is renamed', () => {
+    expect(stalenessOf(heatMap, { ...REQUEST, areas: [{ id: 'town', name: 'Home' }] })).toBeNull()
   })
 
   test('stays current when the view differs by a rounding', () => {
