@@ -1,4 +1,4 @@
-import { useEffect } from 'react'
+import { useEffect, useEffectEvent } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AccessibilityInfo, Linking, View } from 'react-native'
 import ExportGuide from '../components/areas/ExportGuide'
@@ -13,6 +13,7 @@ import { useAreaImport } from '../state/useAreaImport'
 import { useCamera, useCameraActions } from '../state/useCamera'
 import { useFormat } from '../state/useFormat'
 import { MAX_FILE_MB } from '../utils/area/AreaFile'
+import { bboxContains } from '../utils/geo/Bbox'
 import { bboxAround } from '../utils/geo/Distance'
 
 // openstreetmap.org exports at most 50,000 nodes, which a wider square of a city centre exceeds.
@@ -72,10 +73,23 @@ function Progress({ fileName, share, onCancel }) {
   )
 }
 
+/** Takes the map to a new area, unless it already shows the street that the file was made for. */
+function useArrivalAt(area) {
+  const { camera, isZoomedOut } = useCamera()
+  const { flyTo } = useCameraActions()
+
+  const arrive = useEffectEvent(() => {
+    const isThere = !isZoomedOut && bboxContains(area.surveyedBbox ?? area.bbox, camera)
+    if (!isThere) flyTo(area.center)
+  })
+  useEffect(() => arrive(), [])
+}
+
 function Result({ job: { area, addressCount, skipped }, onShow }) {
   const { t } = useTranslation('areas')
   const format = useFormat()
   useAnnouncement(t('summary.title'))
+  useArrivalAt(area)
   return (
     <>
       <PageBody>
@@ -89,13 +103,7 @@ function Result({ job: { area, addressCount, skipped }, onShow }) {
 export default function AddAreaScreen({ navigation }) {
   const { t } = useTranslation('areas')
   const { job, progress, start, cancel } = useAreaImport()
-  const { flyTo } = useCameraActions()
   const isOffering = job.status === 'idle' || job.status === 'refused'
-
-  function showOnMap() {
-    navigation.popTo('Map')
-    flyTo(job.area.center)
-  }
 
   return (
     <Page title={t('add')} onBack={navigation.goBack}>
@@ -104,7 +112,7 @@ export default function AddAreaScreen({ navigation }) {
       {job.status === 'working' && (
         <Progress fileName={job.fileName} share={progress} onCancel={cancel} />
       )}
-      {job.status === 'added' && <Result job={job} onShow={showOnMap} />}
+      {job.status === 'added' && <Result job={job} onShow={() => navigation.popTo('Map')} />}
     </Page>
   )
 }

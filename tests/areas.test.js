@@ -5,8 +5,10 @@ import { boxFeature, geoJsonOf, pointFeature, TOWN_CENTER } from './support/area
 import { readBadge } from './support/badge'
 import { boxCaster } from './support/casters'
 import { MAP_CENTER } from './support/gestures'
+import { runPreview } from './support/heat'
 import { readOverlay } from './support/pixels'
 import { press, relaunch, renderApp, settle, typeInto } from './support/renderApp'
+import { readStored } from './support/stored'
 
 const NO_DATA = /No building data here/
 // At noon it shades the town's centre.
@@ -106,6 +108,19 @@ describe('adding a file', () => {
     expect(readBadge().light).toMatch(/^In (sun|shade)$/)
   })
 
+  test('the map is there also for whoever leaves the summary by Back', async () => {
+    await chooseFile(TOWN_FILE, { at: { lat: 48, lon: 2 } })
+    await press('Back')
+    await press('Back')
+    expect(readBadge().light).toMatch(/^In (sun|shade)$/)
+  })
+
+  test('the map stays on a spot that the file covers', async () => {
+    const { storage } = await addTown()
+    const { centerLat, centerLon } = await readStored(storage, 'viewState')
+    expect({ lat: centerLat, lon: centerLon }).toEqual(TOWN_CENTER)
+  })
+
   test('Cancel stops the progress bar and adds nothing', async () => {
     let finishReading
     const readText = () => new Promise((resolve) => (finishReading = resolve))
@@ -174,6 +189,14 @@ describe('an added area', () => {
     await editTown()
     for (const name of ['Delete', 'Delete', 'Back', 'Back']) await press(name)
     expect(readBadge().light).toBe('Sun up')
+  })
+
+  test('outdates its heat map when deleted', async () => {
+    await addTown()
+    await runPreview()
+    await openAreas()
+    for (const name of ['Edit Old town', 'Delete', 'Delete', 'Back', 'Back']) await press(name)
+    expect(screen.getByText('Out of date')).toBeVisible()
   })
 })
 
