@@ -1,10 +1,10 @@
-import { screen } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
 import { createFakeCasterSource } from '../dev/casterSource.fake'
 import { readBadge } from './support/badge'
 import { TOWER } from './support/drawing'
 import { queryHeatMap, renderTown, ROOF, runPreview, tapGround } from './support/heat'
 import { blockToTheSouth, houseOverTheSpot, LOW_BLOCK } from './support/parisBalcony'
-import { press, renderApp } from './support/renderApp'
+import { press, renderApp, settle } from './support/renderApp'
 import { getTotal, markAt, openReport, renderParis } from './support/report'
 import { readClock } from './support/viewedTime'
 
@@ -49,6 +49,18 @@ describe('today’s report, which is free', () => {
     await reportOn()
     await press('Save this spot')
     expect(screen.getByText('48.85660, 2.35220')).toBeOnTheScreen()
+  })
+
+  test('saves the spot that it shows, also after the map has moved under it', async () => {
+    const { location } = await renderParis()
+    let giveFix
+    jest.spyOn(location, 'locate').mockReturnValue(new Promise((resolve) => (giveFix = resolve)))
+    await press('Go to my location')
+    await openReport()
+    await act(async () => giveFix({ status: 'ok', lat: 48.857, lon: 2.352 }))
+    await settle()
+    await press('Save this spot')
+    expect(screen.getByText('48.85700, 2.35200')).toBeOnTheScreen()
   })
 })
 
@@ -105,6 +117,17 @@ describe('without building data', () => {
     await reportOn({ casters: [] })
     expect(screen.getByText('No building data here')).toBeOnTheScreen()
     expect(screen.queryByText(/\d h/)).toBeNull()
+  })
+
+  test('the golden hours are still listed', async () => {
+    await reportOn({ casters: [] })
+    expect(screen.getByRole('button', { name: /^16:0\d–16:5\d$/ })).toBeOnTheScreen()
+  })
+
+  test('the spot can still be saved', async () => {
+    await reportOn({ casters: [] })
+    await press('Save this spot')
+    expect(screen.getByText('48.85660, 2.35220')).toBeOnTheScreen()
   })
 
   test('a failed load can be tried again', async () => {

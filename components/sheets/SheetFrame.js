@@ -20,14 +20,15 @@ const styles = StyleSheet.create({
 
 /**
  * A bottom sheet: ruled header, scrolling body, and a footer that stays above the keyboard.
- * With `showsMap` it is lower and leaves the map behind it undimmed. With `followsGrowth` it
- * scrolls down to controls that a choice adds.
+ * With `showsMap` it leaves the map behind it undimmed, and with `isLow` a good part of it uncovered.
+ * With `followsGrowth` it scrolls down to controls that a choice adds.
  */
 export default function SheetFrame({
   icon,
   title,
   footer,
   showsMap = false,
+  isLow = false,
   followsGrowth = false,
   isVisible,
   takesBackButton,
@@ -69,7 +70,7 @@ export default function SheetFrame({
           aria-label={title}
           onAccessibilityEscape={onDismiss}
           style={{ paddingBottom: insets.bottom }}
-          className={`shrink rounded-t-[20px] border-thin border-hairline bg-card ${showsMap ? 'max-h-[60%]' : ''}`}
+          className={`shrink rounded-t-[20px] border-thin border-hairline bg-card ${isLow ? 'max-h-[60%]' : ''}`}
         >
           <View className='flex-row items-center gap-3 border-b border-separator py-1.5 pl-4 pr-1.5'>
             <IconDisc name={icon} tone='accent' />

@@ -33,34 +33,38 @@ function SpellButtons({ spells, icon }) {
   )
 }
 
-/** The viewed day's sunny spells and golden hours. */
-export default function DaySpells() {
+/** When the spot is in the sun on the viewed day. */
+export function SunnySpells() {
+  const { t } = useTranslation('spot')
+  const { day } = useSpot()
+  const spells = sunnySpellsOf(day)
+
+  return (
+    <Titled title={t('day.spells')}>
+      {spells.length > 0 ? (
+        <SpellButtons spells={spells} icon='sunny' />
+      ) : (
+        <Remark icon='contrast' tone='shade'>
+          {t(day.daylightMinutes > 0 ? 'day.allShade' : 'day.allNight')}
+        </Remark>
+      )}
+    </Titled>
+  )
+}
+
+/** The viewed day's golden hours, which need no building data. */
+export function GoldenHours() {
   const { t } = useTranslation('spot')
   const { dayStart, dayEnd, point } = useViewedDay()
-  const { day } = useSpot()
-
-  const sunnySpells = sunnySpellsOf(day)
-  const goldenHours = useMemo(
+  const spells = useMemo(
     () => bandSpansBetween(dayStart, dayEnd, point).filter(({ band }) => band === 'golden'),
     [dayStart, dayEnd, point]
   )
+  if (spells.length === 0) return null
 
   return (
-    <>
-      <Titled title={t('day.spells')}>
-        {sunnySpells.length > 0 ? (
-          <SpellButtons spells={sunnySpells} icon='sunny' />
-        ) : (
-          <Remark icon='contrast' tone='shade'>
-            {t(day.daylightMinutes > 0 ? 'day.allShade' : 'day.allNight')}
-          </Remark>
-        )}
-      </Titled>
-      {goldenHours.length > 0 && (
-        <Titled title={t('day.golden')}>
-          <SpellButtons spells={goldenHours} icon='camera-outline' />
-        </Titled>
-      )}
-    </>
+    <Titled title={t('day.golden')}>
+      <SpellButtons spells={spells} icon='camera-outline' />
+    </Titled>
   )
 }

@@ -14,6 +14,7 @@ export default function LayersSheet() {
       icon='layers-outline'
       title={t('toolbar.layers')}
       footer={isHeatChosen && <HeatFooter />}
+      showsMap
       followsGrowth
     >
       <ViewModeChoice />

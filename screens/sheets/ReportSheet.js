@@ -10,9 +10,10 @@ import { useCamera, useCameraActions } from '../../state/useCamera'
 import { useScene } from '../../state/useScene'
 import { useSheet } from '../../state/useSheet'
 import { useSpot } from '../../state/useSpot'
+import { useViewedDay } from '../../state/useViewedTime'
 import { STREET_ZOOM } from '../../utils/camera/Limits'
 import BlockerList from '../report/BlockerList'
-import DaySpells from '../report/DaySpells'
+import { GoldenHours, SunnySpells } from '../report/DaySpells'
 import DaySummary from '../report/DaySummary'
 import EstimateRange from '../report/EstimateRange'
 import LevelChoice from '../report/LevelChoice'
@@ -47,9 +48,12 @@ function NoReport() {
     )
   }
   return (
-    <EmptyState icon='business-outline' message={t('home:banner.noData')} detail={t('uncovered')}>
-      <Button label={t('home:banner.seeAreas')} onPress={showAreas} />
-    </EmptyState>
+    <>
+      <EmptyState icon='business-outline' message={t('home:banner.noData')} detail={t('uncovered')}>
+        <Button label={t('home:banner.seeAreas')} onPress={showAreas} />
+      </EmptyState>
+      <GoldenHours />
+    </>
   )
 }
 
@@ -60,6 +64,7 @@ export default function ReportSheet({ point, name }) {
   const { openSheet } = useSheet()
   const { camera } = useCamera()
   const { flyTo } = useCameraActions()
+  const { point: center } = useViewedDay()
   const { spot, day } = useSpot()
 
   const centerOnPoint = useEffectEvent(() => {
@@ -70,7 +75,7 @@ export default function ReportSheet({ point, name }) {
   useLayoutEffect(() => centerOnPoint(), [])
 
   return (
-    <Sheet icon='sunny-outline' title={name ?? t('title')} showsMap>
+    <Sheet icon='sunny-outline' title={name ?? t('title')} showsMap isLow>
       {day ? (
         <>
           <LevelChoice />
@@ -82,21 +87,23 @@ export default function ReportSheet({ point, name }) {
             </Remark>
           )}
           <EstimateRange />
-          <DaySpells />
+          <SunnySpells />
+          <GoldenHours />
           <BlockerList />
           <YearSection />
           <Remark icon='information-circle-outline'>{t('limits')}</Remark>
-          {!name && (
-            <Button
-              kind='secondary'
-              icon='bookmark-outline'
-              label={t('savePlace')}
-              onPress={() => openSheet('savePlace', { point })}
-            />
-          )}
         </>
       ) : (
         <NoReport />
+      )}
+      {!name && (
+        <Button
+          kind='secondary'
+          icon='bookmark-outline'
+          label={t('savePlace')}
+          // Not `point`: a map that was still gliding has taken the report along since.
+          onPress={() => openSheet('savePlace', { point: center })}
+        />
       )}
     </Sheet>
   )
