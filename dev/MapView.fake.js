@@ -12,7 +12,7 @@ import { BARE_LAND, basemapViewOf } from './basemap/Basemap'
 import { basemapColors } from './basemap/style'
 
 /** Unlike the app's first guess on purpose: overlays line up only if the app measures the lens. */
-export const FOCAL_LENGTH_PER_HEIGHT = 1.3
+const FOCAL_LENGTH_PER_HEIGHT = 1.3
 
 export default function FakeMapView({ ref, initialCamera, mode, onReady }) {
   const camera = useRef(limitCamera(initialCamera))

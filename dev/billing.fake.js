@@ -1,7 +1,9 @@
 // A store that takes no money. Like a real one, it remembers a purchase across launches.
 
+import { DAY_MS } from '../utils/time/Minutes'
+
 const PURCHASE_KEY = 'SHADEHOUR_DEV::PURCHASE'
-const YEAR_MS = 365 * 24 * 60 * 60 * 1000
+const YEAR_MS = 365 * DAY_MS
 const PRODUCTS = [
   { id: 'pro.yearly', kind: 'subscription', period: 'year', price: '€14.99' },
   { id: 'pro.lifetime', kind: 'lifetime', period: null, price: '€39.99' },

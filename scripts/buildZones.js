@@ -7,7 +7,7 @@ import { find, setCache } from 'geo-tz/dist/find-all'
 import simplify from 'simplify-js'
 import { createLocalFrame } from '../utils/geo/LocalFrame'
 import { signedAreaOf } from '../utils/geo/Rings'
-import { CELLS_A_SIDE, STEPS_A_CELL, fromGrid, packRing, toGrid } from '../utils/time/ZoneGrid'
+import { CELLS_PER_SIDE, STEPS_PER_CELL, fromGrid, packRing, toGrid } from '../utils/time/ZoneGrid'
 
 const OUTPUT_PATH = 'assets/data/zones.json'
 const TOLERANCE_M = 100
@@ -24,7 +24,7 @@ const polygonsOf = ({ geometry }) =>
 /** geo-tz names a cell by the quarters that lead to it: a is north-east, then anticlockwise. */
 function cellName(column, row) {
   let name = ''
-  for (let half = CELLS_A_SIDE / 2; half >= 1; half /= 2) {
+  for (let half = CELLS_PER_SIDE / 2; half >= 1; half /= 2) {
     const [west, east] = row & half ? 'ba' : 'cd'
     name += column & half ? east : west
   }
@@ -34,7 +34,7 @@ function cellName(column, row) {
 function ringInSteps(ring, { column, row }) {
   return ring.map(([lon, lat]) => {
     const { x, y } = toGrid({ lat, lon })
-    return [(x - column) * STEPS_A_CELL, (y - row) * STEPS_A_CELL]
+    return [(x - column) * STEPS_PER_CELL, (y - row) * STEPS_PER_CELL]
   })
 }
 
@@ -44,7 +44,7 @@ function fillExactly(features, cell) {
   const areas = features
     .flatMap(polygonsOf)
     .map(([outline, ...holes]) => areaOf(outline) - sum(holes.map(areaOf)))
-  return Math.abs(sum(areas) / STEPS_A_CELL ** 2 - 1) < AREA_ROUNDING
+  return Math.abs(sum(areas) / STEPS_PER_CELL ** 2 - 1) < AREA_ROUNDING
 }
 
 /** A corner that one zone needs is kept for its neighbour too, so no gap opens between them. */
@@ -96,7 +96,7 @@ function buildZones() {
     return [names.indexOf(name), ...rings.map(packRing)]
   }
 
-  const indexes = [...Array(CELLS_A_SIDE).keys()]
+  const indexes = [...Array(CELLS_PER_SIDE).keys()]
   const rows = indexes.map((row) => {
     const cells = indexes.map((column) => shapesOfCell(borderCells, column, row).map(packShape))
     const differsFromLast = ([column, shapes]) =>

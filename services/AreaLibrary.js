@@ -1,14 +1,12 @@
 import bundledFiles from '../assets/data/areas'
 import { layOutArea, RECORD_FILE } from '../utils/area/AreaFolder'
-import { runInSlices } from '../utils/jobs/Slices'
+import { letTouchesIn, runInSlices } from '../utils/jobs/Slices'
 import { stage } from '../utils/jobs/Steps'
 import { createTurns } from '../utils/jobs/Turns'
 import { createAddedAreas } from './AddedAreas'
 
 // Of the time that adding an area takes. The rest is writing its files.
 const LAYOUT_SHARE = 0.8
-
-const letTouchesIn = () => new Promise((resolve) => setTimeout(resolve))
 
 function openBundled(loaders) {
   const record = loaders[RECORD_FILE]()
@@ -79,8 +77,8 @@ export function createAreaLibrary({ files }) {
    * becomes the newest again, under the name that it had.
    */
   async function add(content, { name, onProgress, signal }) {
-    const steps = stage(0, LAYOUT_SHARE, layOutArea(content, { name }))
-    const { record, files: newFiles } = await runInSlices(steps, { onProgress, signal })
+    const layout = stage(0, LAYOUT_SHARE, layOutArea(content, { name }))
+    const { record, files: newFiles } = await runInSlices(layout, { onProgress, signal })
 
     async function beforeEachFile(share) {
       onProgress?.(LAYOUT_SHARE + share * (1 - LAYOUT_SHARE))

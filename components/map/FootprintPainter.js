@@ -1,5 +1,6 @@
 import { Skia, VertexMode } from '@shopify/react-native-skia'
-import { footprintTrianglesOf, outlineStripOf } from '../../utils/blocks/Footprint'
+import { footprintTrianglesOf } from '../../utils/blocks/Footprint'
+import { outlineStripOf } from '../../utils/blocks/OutlineStrip'
 import { CASTER_SOURCES } from '../../utils/blocks/Scenery'
 import { casterLooks } from '../theme'
 import { paintVertices } from './FlatPainting'

@@ -4,7 +4,8 @@ import { paintMesh } from '../../components/map/FlatPainting'
 import { usePicture } from '../../components/map/usePicture'
 import { colors, mapColors } from '../../components/theme'
 import { useCamera } from '../../state/useCamera'
-import { footprintTrianglesOf, outlineStripOf } from '../../utils/blocks/Footprint'
+import { footprintTrianglesOf } from '../../utils/blocks/Footprint'
+import { outlineStripOf } from '../../utils/blocks/OutlineStrip'
 import GroundCanvas from '../map/GroundCanvas'
 
 const EDGE_WIDTH_PT = 1.5

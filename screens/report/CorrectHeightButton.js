@@ -1,7 +1,7 @@
 import Button from '../../components/controls/Button'
 import { useGatedButton } from '../../state/useGate'
 import { useSheet } from '../../state/useSheet'
-import { correctionOf } from '../../utils/spot/Blockers'
+import { correctionOf } from '../../utils/spot/Estimates'
 
 /** Opens the height correction for a mapped building. Trees and drawings have none. */
 export default function CorrectHeightButton({ caster, label }) {

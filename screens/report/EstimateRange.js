@@ -5,7 +5,7 @@ import Typography from '../../components/controls/Typography'
 import Remark from '../../components/spot/Remark'
 import { useJobResult } from '../../state/useJob'
 import { useSpot } from '../../state/useSpot'
-import { estimateRangeInSteps, hasEstimatedHeight } from '../../utils/spot/Blockers'
+import { estimateRangeInSteps, hasEstimatedHeight } from '../../utils/spot/Estimates'
 import { useSpotWords } from './useSpotWords'
 
 /** Says so when the total rests on estimated heights, with the total for a storey less and more. */

@@ -1,23 +1,15 @@
 // A prism as the faces that can be seen of it, whatever the camera.
 
-import { boundsOverlap } from '../geo/Bounds'
+import { boundsOverlap, widenBounds } from '../geo/Bounds'
 import { polygonContains } from '../geo/Rings'
-import { prismsIn } from '../shadow/Scene'
-import { footprintMeshOf, outwardOf } from './Footprint'
+import { prismsIn } from '../shadow/Groups'
+import { outwardOf } from '../shadow/Prism'
+import { footprintMeshOf } from './Footprint'
 import { roofSwatchOf, wallSwatchOf } from './Palette'
 
 // What stands this close to a wall is built against it.
 const TOUCHING_M = 0.3
 const SAMPLES_ALONG_WALL = [0.5, 0.1, 0.9]
-
-function reachOf({ minX, minY, maxX, maxY }) {
-  return {
-    minX: minX - TOUCHING_M,
-    minY: minY - TOUCHING_M,
-    maxX: maxX + TOUCHING_M,
-    maxY: maxY + TOUCHING_M,
-  }
-}
 
 function heightMAt(prisms, x, y) {
   let tallestM = 0
@@ -46,13 +38,17 @@ function edgesOf(rings) {
   for (const ring of rings) {
     const first = edges.length
     const count = ring.length / 2
-    for (let at = 0; at < count; at++)
+    for (let at = 0; at < count; at++) {
       edges.push({ from: first + at, to: first + ((at + 1) % count) })
+    }
   }
   return edges
 }
 
-/** Shared walls are left out, and a tower's start on its podium, where no order could hide them. */
+/**
+ * The walls that can be seen, each from its `footM` up. What a neighbour or a podium covers is cut
+ * away here, because drawing far to near can't hide a wall that is inside another block.
+ */
 function wallsOf(prism, corners, neighbours) {
   const walls = []
   for (const { from, to } of edgesOf(prism.rings)) {
@@ -89,9 +85,9 @@ function roofTrianglesOf(corners, indices) {
  *   corners by index, and have their middle at `x`, `y`.
  */
 export function blocksOf(group, scene) {
-  const nearby = prismsIn(scene.groups, reachOf(group))
+  const nearby = prismsIn(scene.groups, widenBounds(group, TOUCHING_M))
   return group.prisms.map((prism) => {
-    const reach = reachOf(prism)
+    const reach = widenBounds(prism, TOUCHING_M)
     const neighbours = nearby.filter((other) => other !== prism && boundsOverlap(other, reach))
     const { corners, indices } = footprintMeshOf(prism)
     return {

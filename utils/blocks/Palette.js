@@ -2,7 +2,7 @@
 // It has a column for each way that a wall can face. Each kind of caster has four rows: a wall
 // blends from the first at its foot to the second at its top, and a roof across the other two.
 
-import { toDegrees, toRadians, wrapBearing } from '../geo/Angles'
+import { bearingDegOf, toRadians } from '../geo/Angles'
 import { clamp } from '../math/Clamp'
 import { isSunUp } from '../shadow/ShadowRule'
 import { CASTER_SOURCES } from './Scenery'
@@ -24,8 +24,9 @@ const WHITE_SUN_DEG = 40
 
 /** The places in the palette of a wall's corners: the two at its foot, then the two at its top. */
 export function wallSwatchOf(source, outward) {
-  const x = Math.floor(wrapBearing(toDegrees(Math.atan2(outward.x, outward.y))) / COLUMN_DEG)
+  const x = Math.floor(bearingDegOf(outward) / COLUMN_DEG)
   const y = CASTER_SOURCES.indexOf(source) * ROWS_PER_SOURCE + 0.5
+  // The corners are a little apart, because Skia skips a triangle that is mapped to a line.
   return [
     { x: x + 0.4, y },
     { x: x + 0.6, y },

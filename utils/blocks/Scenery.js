@@ -10,7 +10,7 @@ const EDGE_WIDTH_PT = 0.75
 
 const NO_SCENERY = { groups: [], edgeWidthM: 0, shadowStripAt: () => [] }
 
-/** It changes in steps of half a zoom level, so that outlines outlast a pan. */
+/** Rounded to half a zoom level, so that a pan's slight change of scale rebuilds no outline. */
 function edgeWidthMAt(metresPerPoint) {
   return 2 ** (Math.round(Math.log2(EDGE_WIDTH_PT * metresPerPoint) * 2) / 2)
 }

@@ -6,12 +6,14 @@ import { eyeOf, metresPerPointAt, visibleCornersOf } from '../camera/Ground'
 import { FARTHEST_DEPTH } from '../camera/Projection'
 import { toRadians } from '../geo/Angles'
 import { clamp } from '../math/Clamp'
-import { outwardOf } from './Footprint'
+import { outwardOf } from '../shadow/Prism'
 
-// Blocks grow out of the flat map as it tilts, and sink back as it zooms out to too many of them.
+// Blocks grow out of the flat map as it tilts. They sink back as it zooms out, before there are too
+// many to draw.
 const FULL_HEIGHT_TILT_DEG = 25
 const SINKING_METRES_PER_POINT = { from: 1.7, to: 2.1 }
-// What reaches the eye's height would spread without end. Cut off here, it still leaves the screen.
+// A roof at the eye's height would be drawn infinitely far away. A tower that is cut off at this
+// share of it still runs off the screen.
 const TALLEST_SHARE_OF_EYE = 0.92
 
 /** How much of their height blocks have under a camera, from 0 to 1. */
@@ -24,6 +26,7 @@ export function growthAt(camera) {
 /** The lines round the visible ground: the way `inward`, and how far the eye is on that side. */
 function bordersOf(corners, eye) {
   return corners.map((corner, at) => {
+    // These corners run clockwise, so what is outward for a prism is inward here.
     const inward = outwardOf(corner, corners[(at + 1) % corners.length])
     return { inward, eyeInsideM: (eye.x - corner.x) * inward.x + (eye.y - corner.y) * inward.y }
   })

@@ -3,7 +3,9 @@
 // frame's origin.
 
 import { toRadians, wrapLongitude } from '../geo/Angles'
+import { boundsOfRing } from '../geo/Bounds'
 import { createLocalFrame } from '../geo/LocalFrame'
+import { ringOf } from '../geo/Rings'
 import { clamp } from '../math/Clamp'
 import { offsetOf } from './Mercator'
 import { chainMatrices, cornerOffsetsOf, mapMatrixOf } from './Projection'
@@ -57,15 +59,7 @@ export function visibleCornersOf(camera, viewport, frame) {
 
 /** The `{minX, minY, maxX, maxY}` that holds the visible ground. */
 export function visibleBoundsOf(camera, viewport, frame) {
-  const corners = visibleCornersOf(camera, viewport, frame)
-  const xs = corners.map(({ x }) => x)
-  const ys = corners.map(({ y }) => y)
-  return {
-    minX: Math.min(...xs),
-    minY: Math.min(...ys),
-    maxX: Math.max(...xs),
-    maxY: Math.max(...ys),
-  }
+  return boundsOfRing(ringOf(visibleCornersOf(camera, viewport, frame)))
 }
 
 /** The distance from the centre to the farthest visible ground. */

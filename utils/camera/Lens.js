@@ -4,7 +4,7 @@
 import { toRadians } from '../geo/Angles'
 import { offsetOf } from './Mercator'
 
-/** Stands until the map is laid out and measured: a common phone, and a 31° field of view. */
+/** Used until the map is laid out and measured: a common phone, and a 31° field of view. */
 export const FIRST_VIEWPORT = { widthPt: 390, heightPt: 666, focalLengthPt: 1200 }
 
 // Flatter than this, every lens shows nearly the same and a pixel's rounding would decide.

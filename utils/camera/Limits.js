@@ -16,7 +16,7 @@ const TILT_PER_ZOOM_DEG = 3.75
 // Any steeper, and the far half of the view is too flat to read.
 const MAX_TILT_DEG = 55
 
-export function maxTiltDegAt(zoom) {
+function maxTiltDegAt(zoom) {
   const tiltDeg = FAR_TILT.tiltDeg + (zoom - FAR_TILT.zoom) * TILT_PER_ZOOM_DEG
   return clamp(tiltDeg, FAR_TILT.tiltDeg, MAX_TILT_DEG)
 }

@@ -1,7 +1,7 @@
 // The map has the last word: where it corrected our camera, or has another lens than we thought,
 // the overlays follow the map.
 
-import { wrapLongitude } from '../geo/Angles'
+import { turnBetweenDeg } from '../geo/Angles'
 import { canMeasureLens, focalLengthPtFrom, lensProbeIn } from './Lens'
 import { MAP_EDGE_LAT_DEG, offsetOf } from './Mercator'
 
@@ -19,7 +19,7 @@ function isSameCamera(ours, shown) {
     (isBeyondMap || Math.hypot(eastPt, northPt) <= SAME_CENTER_PT) &&
     Math.abs(shown.zoom - ours.zoom) <= SAME_ZOOM &&
     Math.abs(shown.tiltDeg - ours.tiltDeg) <= SAME_ANGLE_DEG &&
-    Math.abs(wrapLongitude(shown.headingDeg - ours.headingDeg)) <= SAME_ANGLE_DEG
+    Math.abs(turnBetweenDeg(ours.headingDeg, shown.headingDeg)) <= SAME_ANGLE_DEG
   )
 }
 
@@ -36,10 +36,7 @@ export async function matchMap(rig, map) {
     return
   }
   const focalLengthPt = probed && focalLengthPtFrom(view, probe, probed)
-  if (
-    focalLengthPt &&
-    Math.abs(focalLengthPt / view.viewport.focalLengthPt - 1) > SAME_LENS_SHARE
-  ) {
-    rig.setViewport({ ...view.viewport, focalLengthPt })
-  }
+  if (!focalLengthPt) return
+  const isSameLens = Math.abs(focalLengthPt / view.viewport.focalLengthPt - 1) <= SAME_LENS_SHARE
+  if (!isSameLens) rig.setViewport({ ...view.viewport, focalLengthPt })
 }

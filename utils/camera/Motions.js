@@ -2,7 +2,7 @@
 // with progress from 0 to 1. One that was asked to go somewhere also names its `destination`.
 
 import { interpolateNumber, interpolateZoom } from 'd3-interpolate'
-import { wrapLongitude } from '../geo/Angles'
+import { turnBetweenDeg } from '../geo/Angles'
 import { clamp } from '../math/Clamp'
 import { limitCamera } from './Limits'
 import { offsetOf, pointAtOffset } from './Mercator'
@@ -23,7 +23,7 @@ export function flightTo({ camera, viewport }, destination) {
   const { eastPt, northPt } = offsetOf(camera, destination)
   const endWidthPt = viewport.widthPt * 2 ** (camera.zoom - destination.zoom)
   const route = interpolateZoom([0, 0, viewport.widthPt], [eastPt, northPt, endWidthPt])
-  const turnDeg = wrapLongitude(destination.headingDeg - camera.headingDeg)
+  const turnDeg = turnBetweenDeg(camera.headingDeg, destination.headingDeg)
   const tiltDegAt = interpolateNumber(camera.tiltDeg, destination.tiltDeg)
 
   function cameraAt(progress) {

@@ -1,6 +1,7 @@
 // Overlays are prepared for more ground than the view shows, so that a pan only changes a matrix.
 
-import { metresPerPointAt, visibleBoundsOf } from './Ground'
+import { boundsContain, widenBounds } from '../geo/Bounds'
+import { metresPerPointAt, visibleBoundsOf, visibleCornersOf } from './Ground'
 import { isTooFarForShadows } from './Views'
 
 const MARGIN_PT = 120
@@ -9,22 +10,13 @@ const ZOOM_LEEWAY = 0.6
 
 function regionAround({ camera, viewport }, frame) {
   const metresPerPoint = metresPerPointAt(camera)
-  const marginM = MARGIN_PT * metresPerPoint
-  const { minX, minY, maxX, maxY } = visibleBoundsOf(camera, viewport, frame)
-  const bounds = {
-    minX: minX - marginM,
-    minY: minY - marginM,
-    maxX: maxX + marginM,
-    maxY: maxY + marginM,
-  }
+  const bounds = widenBounds(visibleBoundsOf(camera, viewport, frame), MARGIN_PT * metresPerPoint)
   return { bounds, metresPerPoint, zoom: camera.zoom }
 }
 
 function servesView({ bounds, zoom }, { camera, viewport }, frame) {
-  const { minX, minY, maxX, maxY } = visibleBoundsOf(camera, viewport, frame)
-  const holdsView =
-    minX >= bounds.minX && minY >= bounds.minY && maxX <= bounds.maxX && maxY <= bounds.maxY
-  return holdsView && Math.abs(camera.zoom - zoom) <= ZOOM_LEEWAY
+  if (Math.abs(camera.zoom - zoom) > ZOOM_LEEWAY) return false
+  return visibleCornersOf(camera, viewport, frame).every((corner) => boundsContain(bounds, corner))
 }
 
 /**

@@ -1,5 +1,5 @@
-// Decides what fingers on the map mean. A drag, a pinch and a twist all report at once, and no hand
-// does just one, so each must go a little way before it counts, and a tilt shuts out the others.
+// Decides what fingers on the map mean. Two fingers always drag, pinch and twist a little at once,
+// so each must go some way before it counts, and a tilt shuts out the others.
 
 import { toDegrees } from '../geo/Angles'
 import { glideFrom, zoomStepAt } from './Motions'
@@ -19,7 +19,7 @@ const GLIDE_MIN_SPEED_PT_PER_S = 250
  */
 export function createSteering(rig, { onTap, onLongPress }) {
   const taps = createTapSorter({ onTap, onDoubleTap: (position) => zoomStep(1, position) })
-  // A drag that follows a tap zooms, for a hand that holds the phone too.
+  // A tap and then a drag zooms, so that the map can be used with one hand.
   let followsTap = false
   let dragKind = null
   let isZooming = false
@@ -61,7 +61,7 @@ export function createSteering(rig, { onTap, onLongPress }) {
       rig.stopGlide()
     },
     startDrag() {
-      // A waiting tap means the ground that is under it now.
+      // A waiting tap either starts this zoom, or must be delivered before the ground moves.
       if (followsTap) taps.drop()
       else taps.deliver()
       mayGlide = true

@@ -3,7 +3,7 @@
 import { boundsOfRing, boundsOverlap, widenBounds } from '../geo/Bounds'
 import { distanceBetweenM } from '../geo/Distance'
 import { createLocalFrame } from '../geo/LocalFrame'
-import { ringOf, signedAreaOf } from '../geo/Rings'
+import { edgesBetween, ringOf, signedAreaOf } from '../geo/Rings'
 
 export const MIN_CORNERS = 3
 export const MAX_CORNERS = 50
@@ -15,11 +15,6 @@ const MIN_AREA_M2 = 0.05
 const TOUCH_M = 0.01
 
 const isOutOfReach = (first, corner) => distanceBetweenM(first, corner) > MAX_REACH_M
-
-/** Each corner with the next, as `[from, to]`, the closing edge last. */
-function edgesBetween(corners) {
-  return corners.map((corner, index) => [corner, corners[(index + 1) % corners.length]])
-}
 
 /** Which side of an edge's line a point is on: 1 left, −1 right, 0 on the line. */
 function sideOf([from, to], point) {

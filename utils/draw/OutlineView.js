@@ -2,6 +2,7 @@ import { metresPerPointAt } from '../camera/Ground'
 import { STREET_ZOOM } from '../camera/Limits'
 import { boundsOfRing } from '../geo/Bounds'
 import { createLocalFrame } from '../geo/LocalFrame'
+import { ringOf } from '../geo/Rings'
 
 // Half of a small phone's width, which leaves room for the shadow.
 const SHOWN_SIZE_PT = 160
@@ -11,8 +12,7 @@ const CLOSEST_ZOOM = 19
 /** The `{lat, lon, zoom}` that shows a whole outline. */
 export function viewOfOutline(vertices) {
   const frame = createLocalFrame(vertices[0])
-  const ring = vertices.map(frame.toLocal).flatMap(({ x, y }) => [x, y])
-  const { minX, minY, maxX, maxY } = boundsOfRing(ring)
+  const { minX, minY, maxX, maxY } = boundsOfRing(ringOf(vertices.map(frame.toLocal)))
   const center = frame.toLatLon({ x: (minX + maxX) / 2, y: (minY + maxY) / 2 })
   const sizeM = Math.max(maxX - minX, maxY - minY)
   const streetSizePt = sizeM / metresPerPointAt({ ...center, zoom: STREET_ZOOM })

@@ -45,6 +45,10 @@ export function boundsOfBbox(bbox, { origin, toLocal }) {
   }
 }
 
+export function boundsContain({ minX, minY, maxX, maxY }, { x, y }) {
+  return x >= minX && x <= maxX && y >= minY && y <= maxY
+}
+
 export function boundsOverlap(a, b) {
   return a.minX <= b.maxX && b.minX <= a.maxX && a.minY <= b.maxY && b.minY <= a.maxY
 }

@@ -4,7 +4,7 @@
 
 import { toDegrees, toRadians, wrapLongitude } from './Angles'
 
-export const EQUATOR_RADIUS_M = 6378137
+const EQUATOR_RADIUS_M = 6378137
 const ECCENTRICITY_SQUARED = 0.00669437999014
 
 /** How far a latitude's circle is from the Earth's axis, and above the equator's plane. */

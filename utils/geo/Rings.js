@@ -8,6 +8,18 @@ export function ringOf(corners) {
   return corners.flatMap(({ x, y }) => [x, y])
 }
 
+/** A ring as a list of `{x, y}` corners. */
+export function cornersOf(ring) {
+  const corners = []
+  for (let at = 0; at < ring.length; at += 2) corners.push({ x: ring[at], y: ring[at + 1] })
+  return corners
+}
+
+/** Each corner with the next, as `[from, to]`, the closing edge last. */
+export function edgesBetween(corners) {
+  return corners.map((corner, index) => [corner, corners[(index + 1) % corners.length]])
+}
+
 /** The ring's area: positive when it runs anticlockwise, negative when clockwise. */
 export function signedAreaOf(ring) {
   let twiceArea = 0

@@ -2,8 +2,8 @@
 // own surface. All the roofs then take one drawing call, however many there are.
 
 import { footprintTrianglesOf } from '../blocks/Footprint'
-import { prismsIn } from '../shadow/Scene'
-import { isTree } from '../shadow/Surface'
+import { prismsIn } from '../shadow/Groups'
+import { isTree } from '../shadow/Prism'
 import { patchOf } from './Patches'
 
 const ATLAS_WIDTH = 256

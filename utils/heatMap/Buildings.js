@@ -1,6 +1,7 @@
-import { footprintTrianglesOf, outlineStripOf } from '../blocks/Footprint'
-import { prismsIn } from '../shadow/Scene'
-import { isTree } from '../shadow/Surface'
+import { footprintTrianglesOf } from '../blocks/Footprint'
+import { outlineStripOf } from '../blocks/OutlineStrip'
+import { prismsIn } from '../shadow/Groups'
+import { isTree } from '../shadow/Prism'
 
 const OUTLINE_PT = 0.6
 

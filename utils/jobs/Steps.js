@@ -1,4 +1,4 @@
-// Building blocks for generators that yield their progress, from 0 to 1. Slices.js runs them.
+// Building blocks for jobs that yield their progress, from 0 to 1. Slices.js runs them.
 
 const ITEMS_PER_STEP = 16
 
@@ -15,12 +15,12 @@ export function* mapInSteps(items, convert) {
   return results
 }
 
-/** Runs `steps` as the stretch of a longer job that lies between the shares `from` and `to`. */
-export function* stage(from, to, steps) {
-  let step = steps.next()
+/** Runs a job as the stretch of a longer one that lies between the shares `from` and `to`. */
+export function* stage(from, to, job) {
+  let step = job.next()
   while (!step.done) {
     yield from + (to - from) * step.value
-    step = steps.next()
+    step = job.next()
   }
   return step.value
 }

@@ -1,8 +1,10 @@
 // The stored Entitlement is the store's last verdict and when it was given. What it means
 // depends on the time, so ask `standingAt` instead of reading its `isPro`.
 
+import { DAY_MS } from '../time/Minutes'
+
 export const OFFLINE_TRUST_DAYS = 7
-const OFFLINE_TRUST_MS = OFFLINE_TRUST_DAYS * 24 * 60 * 60 * 1000
+const OFFLINE_TRUST_MS = OFFLINE_TRUST_DAYS * DAY_MS
 
 /** A fresh install, which the store has never answered. */
 export const NO_ENTITLEMENT = {

@@ -3,7 +3,7 @@
 // for the drawings. Past an area's cut edge buildings are missing, not absent, so a survey's prisms
 // cover only the ground inside its bounds.
 
-import { isBoxWithin } from '../geo/Bounds'
+import { boundsContain, isBoxWithin } from '../geo/Bounds'
 import { distanceToPolygon } from '../geo/Rings'
 
 export const COVERAGE_RADIUS_M = 200
@@ -31,6 +31,6 @@ export function hasPrismWithin(groups, local, radiusM) {
 export function coverageAt(scene, point) {
   const local = scene.frame.toLocal(point)
   const covers = ({ bounds, groups }) =>
-    isBoxWithin(bounds, local, 0) && hasPrismWithin(groups, local, COVERAGE_RADIUS_M)
+    boundsContain(bounds, local) && hasPrismWithin(groups, local, COVERAGE_RADIUS_M)
   return scene.surveys.find(covers)?.coverage ?? 'none'
 }

@@ -1,7 +1,7 @@
 // Finds the few prisms whose shadows can reach a view, for the map, the heat maps and one point.
 
 import { boundsOverlap, gapBetweenM } from '../geo/Bounds'
-import { prismsIn } from './Scene'
+import { prismsIn } from './Groups'
 import { MAX_SHADOW_M, shadowLengthM } from './ShadowRule'
 
 /** A test of whether a box with a height, slid along its shadow, ever touches the view. */

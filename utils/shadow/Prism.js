@@ -60,3 +60,13 @@ export function toPrism(caster, frame) {
   const crown = isSolidTree ? crownOf(rings[0], (minX + maxX) / 2, (minY + maxY) / 2) : null
   return { caster, heightM: caster.heightM, rings, minX, minY, maxX, maxY, crown }
 }
+
+export function isTree(prism) {
+  return prism.caster.source === 'canopy'
+}
+
+/** The unit vector out of the wall between two corners, into the open air on its right. */
+export function outwardOf(from, to) {
+  const lengthM = Math.hypot(to.x - from.x, to.y - from.y) || 1
+  return { x: (to.y - from.y) / lengthM, y: (from.x - to.x) / lengthM }
+}

@@ -1,12 +1,13 @@
-// What the user's structures do to a scene. A drawing adds a prism, an eraser (a drawing of height
-// 0) removes mapped casters, and a correction gives one mapped building another height.
+// What the user's structures do to a scene. A block adds a prism, an eraser removes mapped
+// casters, and a correction gives one mapped building another height.
 
+import { kindOfStructure } from '../draw/StructureList'
 import { boundsOverlap, EVERYWHERE } from '../geo/Bounds'
 import { distanceBetweenM } from '../geo/Distance'
 import { innerPointOf } from '../geo/InnerPoint'
 import { centroidOf, polygonContains } from '../geo/Rings'
+import { groupOf, prismsIn } from './Groups'
 import { toPrism } from './Prism'
-import { groupOf, prismsIn } from './Scene'
 
 // Well beyond any scene. The far side of the Earth would otherwise project onto the near side.
 const NEARBY_M = 100000
@@ -57,14 +58,13 @@ export function applyStructures(scene, structures) {
   let editedGroups = scene.mappedGroups
   const drawnGroups = []
   for (const structure of active) {
-    const isDrawing = structure.heightM > 0 && !structure.correctsCasterId
-    if (isDrawing) drawnGroups.push(groupOf([prismOfStructure(structure, scene.frame)]))
+    const isBlock = kindOfStructure(structure) === 'block'
+    if (isBlock) drawnGroups.push(groupOf([prismOfStructure(structure, scene.frame)]))
     else editedGroups = editGroups(editedGroups, structure, scene.frame)
   }
   const groups = editedGroups.concat(drawnGroups)
-  const prisms = [].concat(...groups.map((group) => group.prisms))
   const drawnSurvey = { coverage: 'drawings', bounds: EVERYWHERE, groups: drawnGroups }
-  return { ...scene, prisms, groups, surveys: [...scene.surveys, drawnSurvey] }
+  return { ...scene, groups, surveys: [...scene.surveys, drawnSurvey] }
 }
 
 /** The mapped prisms that an eraser with these `{lat, lon}` corners removes. */

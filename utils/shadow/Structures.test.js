@@ -19,6 +19,7 @@ const eraser = (corners) => structure({ id: 'eraser', corners, heightM: 0 })
 const sceneWith = (casters, ...structures) =>
   applyStructures(buildScene(casters, center), structures)
 const idsOf = (prisms) => prisms.map(({ caster }) => caster.id)
+const idsIn = (scene) => idsOf(scene.groups.flatMap((group) => group.prisms))
 const blockerIn = (scene) => createBlockerLookup(scene, center)(SOUTH_AT_45)
 
 describe('a drawing', () => {
@@ -33,13 +34,13 @@ describe('a drawing', () => {
   })
 
   test('does nothing when switched off', () => {
-    expect(sceneWith([], structure({ heightM: 30, isOff: true })).prisms).toEqual([])
+    expect(idsIn(sceneWith([], structure({ heightM: 30, isOff: true })))).toEqual([])
   })
 
   test('does not show through from the far side of the Earth', () => {
     const about = { lat: -center.lat, lon: center.lon - 180 }
 
-    expect(sceneWith([], structure({ about, heightM: 30 })).prisms).toEqual([])
+    expect(idsIn(sceneWith([], structure({ about, heightM: 30 })))).toEqual([])
   })
 })
 
@@ -47,26 +48,26 @@ describe('an eraser', () => {
   test('removes the buildings and trees whose centroids it holds', () => {
     const tree = treeCaster({ center, id: 'tree', eastM: 6, northM: -20 })
 
-    expect(sceneWith([HOUSE, tree], eraser()).prisms).toEqual([])
+    expect(idsIn(sceneWith([HOUSE, tree], eraser()))).toEqual([])
   })
 
   test('leaves a building of which it holds only an edge', () => {
     const neighbour = boxCaster({ center, id: 'neighbour', eastM: 10, northM: -20 })
 
-    expect(idsOf(sceneWith([HOUSE, neighbour], eraser()).prisms)).toEqual(['neighbour'])
+    expect(idsIn(sceneWith([HOUSE, neighbour], eraser()))).toEqual(['neighbour'])
   })
 
   test('removes a U-shaped building traced exactly', () => {
     // prettier-ignore
     const corners = [[0, 0], [30, 0], [30, 30], [25, 30], [25, 5], [5, 5], [5, 30], [0, 30]]
 
-    expect(sceneWith([polygonCaster({ center, corners })], eraser(corners)).prisms).toEqual([])
+    expect(idsIn(sceneWith([polygonCaster({ center, corners })], eraser(corners)))).toEqual([])
   })
 
   test('never removes a drawing', () => {
     const scene = sceneWith([HOUSE], structure({ heightM: 30 }), eraser())
 
-    expect(idsOf(scene.prisms)).toEqual(['drawn'])
+    expect(idsIn(scene)).toEqual(['drawn'])
   })
 
   test('leaves the ground covered', () => {
@@ -99,10 +100,10 @@ describe('a correction', () => {
   test('to height 0 removes that building alone', () => {
     const tree = treeCaster({ center, id: 'tree', northM: -20 })
 
-    expect(idsOf(sceneWith([HOUSE, tree], correction(0)).prisms)).toEqual(['tree'])
+    expect(idsIn(sceneWith([HOUSE, tree], correction(0)))).toEqual(['tree'])
   })
 
   test('casts nothing once its building is gone from the data', () => {
-    expect(sceneWith([], correction(30)).prisms).toEqual([])
+    expect(idsIn(sceneWith([], correction(30)))).toEqual([])
   })
 })

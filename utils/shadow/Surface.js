@@ -1,10 +1,7 @@
 import { boundsAround } from '../geo/Bounds'
 import { polygonContains } from '../geo/Rings'
-import { prismsIn } from './Scene'
-
-export function isTree(prism) {
-  return prism.caster.source === 'canopy'
-}
+import { prismsIn } from './Groups'
+import { isTree } from './Prism'
 
 /**
  * What the sun falls on at a point: the ground, or the highest roof there, perhaps under a tree.

@@ -3,10 +3,10 @@
 import { isSunUp } from '../shadow/ShadowRule'
 import { seasonStartsOf } from '../sun/Seasons'
 import { instantAt, localDayOf } from '../time/LocalDay'
+import { MONTHS_PER_YEAR } from '../time/Minutes'
 import { moveToFloor, topFloorAt } from './Floors'
 import { sunPathOf, traceDay } from './SpotDay'
 
-const MONTHS_PER_YEAR = 12
 const MID_MONTH_DAY = 15
 
 /** A job that gives twelve traced days: the 15th of each month, January first. */
@@ -33,7 +33,7 @@ export function* lowestSunnyFloorInSteps(spot, { year, timeZone }) {
   const sunPath = sunPathOf(localDayOf(instant, timeZone), spot.point).filter(isSunUp)
   const hasDaylight = sunPath.length > 0
 
-  // No halving: a higher floor may have its nearest outside wall on a darker side.
+  // Every floor is tried, because a higher one may have its nearest outside wall on a darker side.
   for (let floor = 0; hasDaylight && floor <= topFloorAt(spot); floor++) {
     yield
     const day = traceDay(moveToFloor(spot, floor), sunPath)

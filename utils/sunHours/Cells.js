@@ -1,12 +1,12 @@
 // The cells of a heat map. Each is judged at its centre. They are numbered row by row from the
 // south-west corner: cell = row × columns + column.
 
-const MAX_CELLS_A_SIDE = 64
+const MAX_CELLS_PER_SIDE = 64
 
 /** Square cells that hold the bounds, centred on them. */
 export function layOutCells({ minX, minY, maxX, maxY }) {
   const longSideM = Math.max(maxX - minX, maxY - minY)
-  const cellM = longSideM / MAX_CELLS_A_SIDE
+  const cellM = longSideM / MAX_CELLS_PER_SIDE
   const columns = Math.ceil((maxX - minX) / cellM)
   const rows = Math.ceil((maxY - minY) / cellM)
   return {

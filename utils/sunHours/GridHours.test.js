@@ -88,7 +88,8 @@ test('open ground in Tromsø has 24 hours of sun at midsummer', () => {
 
 test('the tallest roof has all of Helsinki’s 5 hours 40 minutes of midwinter sun', () => {
   const scene = buildScene(referenceCasters, REFERENCE_CENTER)
-  const tallest = scene.prisms.reduce((a, b) => (b.heightM > a.heightM ? b : a))
+  const prisms = scene.groups.flatMap((group) => group.prisms)
+  const tallest = prisms.reduce((a, b) => (b.heightM > a.heightM ? b : a))
   const { grid, hours } = heatMapOf(scene, tallest, daySteps({ ...HELSINKI, instant: MIDWINTER }))
   const minutesOnRoof = hours
     .filter((_, cell) => grid.roofs[cell] === tallest)

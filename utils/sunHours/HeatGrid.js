@@ -1,18 +1,17 @@
 import { polygonContains } from '../geo/Rings'
-import { prismsIn } from '../shadow/Scene'
-import { isTree } from '../shadow/Surface'
-import { cellRangeOf, layOutCells } from './Cells'
+import { prismsIn } from '../shadow/Groups'
+import { isTree } from '../shadow/Prism'
+import { cellCenterOf, cellRangeOf, layOutCells } from './Cells'
 import { coveredCellsInSteps } from './CoveredCells'
 
 function cellsInside(prism, layout) {
-  const { minX, minY, cellM, columns } = layout
   const { firstColumn, lastColumn, firstRow, lastRow } = cellRangeOf(layout, prism)
   const cells = []
   for (let row = firstRow; row <= lastRow; row++) {
     for (let column = firstColumn; column <= lastColumn; column++) {
-      const x = minX + (column + 0.5) * cellM
-      const y = minY + (row + 0.5) * cellM
-      if (polygonContains(prism.rings, x, y)) cells.push(row * columns + column)
+      const cell = row * layout.columns + column
+      const { x, y } = cellCenterOf(layout, cell)
+      if (polygonContains(prism.rings, x, y)) cells.push(cell)
     }
   }
   return cells

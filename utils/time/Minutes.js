@@ -1,5 +1,6 @@
 // Instants are milliseconds since 1970. The app shows and scrubs them in whole minutes.
 
+export const MONTHS_PER_YEAR = 12
 export const MINUTES_PER_HOUR = 60
 export const MINUTE_MS = 60 * 1000
 export const HOUR_MS = MINUTES_PER_HOUR * MINUTE_MS

@@ -1,9 +1,8 @@
 // Times, dates and zones as people read them.
 import moment from 'moment-timezone'
 import { daysAfter, localPartsOf } from './LocalDay'
-import { MINUTES_PER_HOUR, roundToMinute } from './Minutes'
+import { MINUTES_PER_HOUR, MONTHS_PER_YEAR, roundToMinute } from './Minutes'
 
-const MONTHS_PER_YEAR = 12
 const SHORT_DATE = { weekday: 'short', day: 'numeric', month: 'short' }
 
 // Building a formatter is slow on Hermes.

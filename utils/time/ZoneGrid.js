@@ -4,18 +4,19 @@
 import { decode, encode } from '@googlemaps/polyline-codec'
 import { clamp } from '../math/Clamp'
 
-export const CELLS_A_SIDE = 512
+export const CELLS_PER_SIDE = 512
 /** Corners are stored as whole steps from their cell's south-west corner. A step is under 20 m. */
-export const STEPS_A_CELL = 4096
+export const STEPS_PER_CELL = 4096
 const STEP_DECIMALS = 0
 
 // geo-tz stops just short of the poles and of longitude 180.
 const LAT_LIMIT = 89.9999
 const LON_LIMIT = 179.9999
-const LAST_POSITION = CELLS_A_SIDE - 1e-9
+// The far edges belong to the last cell.
+const LAST_POSITION = CELLS_PER_SIDE - 1e-9
 
 function positionAlong(angleDeg, limitDeg) {
-  const position = ((angleDeg + limitDeg) / (2 * limitDeg)) * CELLS_A_SIDE
+  const position = ((angleDeg + limitDeg) / (2 * limitDeg)) * CELLS_PER_SIDE
   return clamp(position, 0, LAST_POSITION)
 }
 
@@ -26,8 +27,8 @@ export function toGrid({ lat, lon }) {
 
 export function fromGrid({ x, y }) {
   return {
-    lat: ((2 * y) / CELLS_A_SIDE - 1) * LAT_LIMIT,
-    lon: ((2 * x) / CELLS_A_SIDE - 1) * LON_LIMIT,
+    lat: ((2 * y) / CELLS_PER_SIDE - 1) * LAT_LIMIT,
+    lon: ((2 * x) / CELLS_PER_SIDE - 1) * LON_LIMIT,
   }
 }
 

@@ -6,9 +6,9 @@
 // shape with no rings holds the whole cell, and a point in no shape is at sea.
 
 import { ringContains } from '../geo/Rings'
-import { STEPS_A_CELL, toGrid, unpackRing } from './ZoneGrid'
+import { STEPS_PER_CELL, toGrid, unpackRing } from './ZoneGrid'
 
-const TILES_A_DEGREE = 10
+const TILES_PER_DEGREE = 10
 // Covers rounding, which can put a point a hair outside the tile that it is filed under.
 const TILE_MARGIN_DEG = 1e-9
 const CROSSED_BY_BORDER = Symbol('crossed by a border')
@@ -27,7 +27,7 @@ function cellAt(boundaries, point) {
 
   function toSteps(anyPoint) {
     const { x, y } = toGrid(anyPoint)
-    return { x: (x - column) * STEPS_A_CELL, y: (y - row) * STEPS_A_CELL }
+    return { x: (x - column) * STEPS_PER_CELL, y: (y - row) * STEPS_PER_CELL }
   }
 
   return { shapes, toSteps }
@@ -59,10 +59,10 @@ function passesNear(ring, low, high) {
 
 /** The zone of a whole tile. Tiles are smaller than cells, so its corners reach all its cells. */
 function zoneOfTile(boundaries, tileRow, tileColumn) {
-  const south = tileRow / TILES_A_DEGREE - TILE_MARGIN_DEG
-  const north = (tileRow + 1) / TILES_A_DEGREE + TILE_MARGIN_DEG
-  const west = tileColumn / TILES_A_DEGREE - TILE_MARGIN_DEG
-  const east = (tileColumn + 1) / TILES_A_DEGREE + TILE_MARGIN_DEG
+  const south = tileRow / TILES_PER_DEGREE - TILE_MARGIN_DEG
+  const north = (tileRow + 1) / TILES_PER_DEGREE + TILE_MARGIN_DEG
+  const west = tileColumn / TILES_PER_DEGREE - TILE_MARGIN_DEG
+  const east = (tileColumn + 1) / TILES_PER_DEGREE + TILE_MARGIN_DEG
   const southWest = { lat: south, lon: west }
   const northEast = { lat: north, lon: east }
   const corners = [southWest, { lat: south, lon: east }, { lat: north, lon: west }, northEast]
@@ -85,8 +85,8 @@ export function createCachedZoneLookup(boundaries) {
   const zoneByTile = new Map()
 
   return (point) => {
-    const tileRow = Math.floor(point.lat * TILES_A_DEGREE)
-    const tileColumn = Math.floor(point.lon * TILES_A_DEGREE)
+    const tileRow = Math.floor(point.lat * TILES_PER_DEGREE)
+    const tileColumn = Math.floor(point.lon * TILES_PER_DEGREE)
     const tile = `${tileRow},${tileColumn}`
     if (!zoneByTile.has(tile)) zoneByTile.set(tile, zoneOfTile(boundaries, tileRow, tileColumn))
     const zone = zoneByTile.get(tile)

@@ -7,42 +7,42 @@ import { isKnownZone } from './Zones'
 const expectedZones = reference.cases.map(({ name, timeZone }) => [name, timeZone])
 
 describe('findZone', () => {
-  it('gives every reference town its zone', () => {
+  test('gives every reference town its zone', () => {
     const zones = reference.cases.map((town) => [town.name, findZone(boundaries, town)])
     expect(zones).toEqual(expectedZones)
   })
 
-  it('tells an enclave from the country around it', () => {
+  test('tells an enclave from the country around it', () => {
     expect(findZone(boundaries, { lat: 43.9367, lon: 12.4464 })).toBe('Europe/San_Marino')
   })
 
-  it('knows no zone on the open sea', () => {
+  test('knows no zone on the open sea', () => {
     expect(findZone(boundaries, { lat: 30, lon: -40 })).toBeNull()
   })
 
-  it.each([180, -180])('finds Fiji at longitude %d', (lon) => {
+  test.each([180, -180])('finds Fiji at longitude %d', (lon) => {
     expect(findZone(boundaries, { lat: -16.8, lon })).toBe('Pacific/Fiji')
   })
 
-  it.each([
+  test.each([
     [90, null],
     [-90, 'Antarctica/McMurdo'],
   ])('answers at latitude %d', (lat, zone) => {
     expect(findZone(boundaries, { lat, lon: 0 })).toBe(zone)
   })
 
-  it('names only zones whose clock rules the app has', () => {
+  test('names only zones whose clock rules the app has', () => {
     expect(boundaries.names.filter((name) => !isKnownZone(name))).toEqual([])
   })
 })
 
 describe('the 0.1° cache', () => {
-  it('keeps apart towns that share a tile', () => {
+  test('keeps apart towns that share a tile', () => {
     const lookUpZone = createCachedZoneLookup(boundaries)
     expect(reference.cases.map((town) => [town.name, lookUpZone(town)])).toEqual(expectedZones)
   })
 
-  it('never changes an answer near a border', () => {
+  test('never changes an answer near a border', () => {
     const lookUpZone = createCachedZoneLookup(boundaries)
     const offsetDeg = fc.integer({ min: -300, max: 300 }).map((steps) => steps / 1000)
     const towns = fc.constantFrom(...reference.cases)
@@ -53,7 +53,7 @@ describe('the 0.1° cache', () => {
     fc.assert(agrees, { seed: 1, numRuns: 1500 })
   })
 
-  it('answers a second point of an inland tile without reading the boundaries', () => {
+  test('answers a second point of an inland tile without reading the boundaries', () => {
     const readRows = jest.fn(() => boundaries.rows)
     const watched = Object.defineProperty({ names: boundaries.names }, 'rows', { get: readRows })
     const lookUpZone = createCachedZoneLookup(watched)
