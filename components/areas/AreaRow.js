@@ -33,7 +33,7 @@ export default function AreaRow({ area, format, onOpen, onEdit }) {
         <DiscButton
           icon='create-outline'
           tone='soft'
-          label={t('editNamed', { name: area.name })}
+          label={t('common:editNamed', { name: area.name })}
           className='-ml-3 mr-1'
           onPress={onEdit}
         />

@@ -68,7 +68,7 @@ export default function StructureCard({
           kind='quiet'
           icon='create-outline'
           label={t('common:edit')}
-          aria-label={t('list.edit', { name })}
+          aria-label={t('common:editNamed', { name })}
           isLocked={isLocked}
           className='flex-1'
           onPress={onEdit}
@@ -77,7 +77,7 @@ export default function StructureCard({
           kind='quiet'
           icon='trash-outline'
           label={t('common:delete')}
-          aria-label={t('list.delete', { name })}
+          aria-label={t('common:deleteNamed', { name })}
           className='flex-1'
           onPress={onDelete}
         />

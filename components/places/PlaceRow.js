@@ -16,8 +16,8 @@ export default function PlaceRow({
   const { t } = useTranslation('places')
   const detail = isReadOnly ? `${t('readOnly')} · ${whereabouts}` : whereabouts
   const button = isReadOnly
-    ? { icon: 'trash-outline', label: t('deleteNamed', { name }), onPress: onDelete }
-    : { icon: 'create-outline', label: t('editNamed', { name }), onPress: onEdit }
+    ? { icon: 'trash-outline', label: t('common:deleteNamed', { name }), onPress: onDelete }
+    : { icon: 'create-outline', label: t('common:editNamed', { name }), onPress: onEdit }
 
   return (
     <View className='flex-row items-center border-b border-separator pr-1'>

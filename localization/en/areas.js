@@ -7,7 +7,6 @@ export default {
   facts:
     'Buildings: {{buildings}} · Trees: {{trees}}\nEstimated heights: {{percent}}% · {{sizeMb}}\u00a0MB',
   goTo: 'Go to {{name}}',
-  editNamed: 'Edit {{name}}',
   hillsNote: 'Hills are not modelled',
   add: 'Add an area',
   chooseFile: 'Choose a file',

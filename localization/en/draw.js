@@ -10,7 +10,6 @@ export default {
   label: 'Label (optional)',
   cancel: 'Cancel',
   openList: 'Structures',
-  undo: 'Undo',
   corner: 'Corner',
   cornerHint: 'Adds a corner at the centre of the map',
   cornerNumber: 'Corner {{number}}',
@@ -51,8 +50,5 @@ export default {
     inactive: 'Inactive',
     showHint: 'Shows it on the map',
     apply: 'Apply {{name}}',
-    edit: 'Edit {{name}}',
-    delete: 'Delete {{name}}',
-    deleted: 'Deleted “{{name}}”',
   },
 }

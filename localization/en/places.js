@@ -6,10 +6,7 @@ export default {
   overLimit:
     'The free plan keeps your {{limit}} oldest places editable. You can still open and delete the others.',
   readOnly: 'Read-only',
-  editNamed: 'Edit {{name}}',
-  deleteNamed: 'Delete {{name}}',
   saved: 'Saved “{{name}}”',
-  deleted: 'Deleted “{{name}}”',
   pin: 'Saved place: {{name}}',
   saveTitle: 'Save Place',
   editTitle: 'Edit place',

@@ -32,7 +32,7 @@ export default {
       },
       {
         title: 'Hours of sun',
-        text: 'A day’s heat map checks the sun every 10 minutes. The annual map checks it every 20 minutes on the 1st and 15th of each month. A spot report checks every minute, so its total can differ a little.',
+        text: 'A day’s heat map checks the sun every {{dayStep}} minutes. The annual map checks it every {{yearStep}} minutes on the 1st and 15th of each month. A spot report checks every minute, so its total can differ a little.',
       },
       {
         title: 'UV',

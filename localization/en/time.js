@@ -27,7 +27,6 @@ export default {
     calendar: 'Calendar',
     openCalendar: 'Open the calendar',
     today: 'Today',
-    done: 'Done',
     marchEquinox: 'March equinox',
     juneSolstice: 'June solstice',
     septemberEquinox: 'September equinox',

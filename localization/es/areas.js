@@ -7,7 +7,6 @@ export default {
   facts:
     'Edificios: {{buildings}} · Árboles: {{trees}}\nAlturas estimadas: {{percent}} % · {{sizeMb}} MB',
   goTo: 'Ir a {{name}}',
-  editNamed: 'Editar {{name}}',
   hillsNote: 'No se considera el relieve',
   add: 'Añadir una zona',
   chooseFile: 'Elegir un archivo',

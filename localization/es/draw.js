@@ -10,7 +10,6 @@ export default {
   label: 'Nombre (opcional)',
   cancel: 'Cancelar',
   openList: 'Lista',
-  undo: 'Deshacer',
   corner: 'Esquina',
   cornerHint: 'Añade una esquina en el centro del mapa',
   cornerNumber: 'Esquina {{number}}',
@@ -51,8 +50,5 @@ export default {
     inactive: 'Inactiva',
     showHint: 'La muestra en el mapa',
     apply: 'Aplicar {{name}}',
-    edit: 'Editar {{name}}',
-    delete: 'Eliminar {{name}}',
-    deleted: 'Se eliminó «{{name}}»',
   },
 }

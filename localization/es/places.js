@@ -6,10 +6,7 @@ export default {
   overLimit:
     'En el plan gratuito solo se pueden editar tus {{limit}} lugares más antiguos. Aún puedes abrir y eliminar los demás.',
   readOnly: 'Solo lectura',
-  editNamed: 'Editar {{name}}',
-  deleteNamed: 'Eliminar {{name}}',
   saved: 'Se guardó «{{name}}»',
-  deleted: 'Se eliminó «{{name}}»',
   pin: 'Lugar guardado: {{name}}',
   saveTitle: 'Guardar lugar',
   editTitle: 'Editar lugar',

@@ -32,7 +32,7 @@ export default {
       },
       {
         title: 'Las horas de sol',
-        text: 'El mapa de un día comprueba el sol cada 10 minutos. El anual, cada 20 minutos los días 1 y 15 de cada mes. El informe de un punto comprueba cada minuto, así que su total puede variar un poco.',
+        text: 'El mapa de un día comprueba el sol cada {{dayStep}} minutos. El anual, cada {{yearStep}} minutos los días 1 y 15 de cada mes. El informe de un punto comprueba cada minuto, así que su total puede variar un poco.',
       },
       {
         title: 'El índice UV',

@@ -27,7 +27,6 @@ export default {
     calendar: 'Calendario',
     openCalendar: 'Abrir el calendario',
     today: 'Hoy',
-    done: 'Listo',
     marchEquinox: 'Equinoccio de marzo',
     juneSolstice: 'Solsticio de junio',
     septemberEquinox: 'Equinoccio de septiembre',

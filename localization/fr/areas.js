@@ -7,7 +7,6 @@ export default {
   facts:
     'Bâtiments : {{buildings}} · Arbres : {{trees}}\nHauteurs estimées : {{percent}} % · {{sizeMb}} Mo',
   goTo: 'Aller à {{name}}',
-  editNamed: 'Modifier {{name}}',
   hillsNote: 'Relief non pris en compte',
   add: 'Ajouter une zone',
   chooseFile: 'Choisir un fichier',

@@ -10,7 +10,6 @@ export default {
   label: 'Nom (facultatif)',
   cancel: 'Quitter',
   openList: 'Liste',
-  undo: 'Annuler',
   corner: 'Angle',
   cornerHint: 'Ajoute un angle au centre de la carte',
   cornerNumber: 'Angle {{number}}',
@@ -51,8 +50,5 @@ export default {
     inactive: 'Inactive',
     showHint: 'L’affiche sur la carte',
     apply: 'Appliquer {{name}}',
-    edit: 'Modifier {{name}}',
-    delete: 'Supprimer {{name}}',
-    deleted: 'Structure « {{name}} » supprimée',
   },
 }

@@ -6,10 +6,7 @@ export default {
   overLimit:
     'Avec la formule gratuite, seuls vos {{limit}} lieux les plus anciens sont modifiables. Vous pouvez toujours ouvrir et supprimer les autres.',
   readOnly: 'Lecture seule',
-  editNamed: 'Modifier {{name}}',
-  deleteNamed: 'Supprimer {{name}}',
   saved: 'Lieu « {{name}} » enregistré',
-  deleted: 'Lieu « {{name}} » supprimé',
   pin: 'Lieu enregistré : {{name}}',
   saveTitle: 'Enregistrer le lieu',
   editTitle: 'Modifier le lieu',

@@ -32,7 +32,7 @@ export default {
       },
       {
         title: 'Les heures de soleil',
-        text: 'La carte d’une journée vérifie le soleil toutes les 10 minutes. La carte annuelle le fait toutes les 20 minutes, le 1er et le 15 de chaque mois. Le bilan d’un point vérifie chaque minute : son total peut donc différer un peu.',
+        text: 'La carte d’une journée vérifie le soleil toutes les {{dayStep}} minutes. La carte annuelle le fait toutes les {{yearStep}} minutes, le 1er et le 15 de chaque mois. Le bilan d’un point vérifie chaque minute : son total peut donc différer un peu.',
       },
       {
         title: 'Les UV',

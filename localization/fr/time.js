@@ -27,7 +27,6 @@ export default {
     calendar: 'Calendrier',
     openCalendar: 'Ouvrir le calendrier',
     today: 'Aujourd’hui',
-    done: 'Terminé',
     marchEquinox: 'Équinoxe de mars',
     juneSolstice: 'Solstice de juin',
     septemberEquinox: 'Équinoxe de septembre',

@@ -48,7 +48,7 @@ function DrawTools() {
       />
       <ToolButton
         icon='arrow-undo-outline'
-        label={t('undo')}
+        label={t('common:undo')}
         disabled={!drawing.canUndo}
         onPress={drawing.undo}
       />

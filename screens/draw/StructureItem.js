@@ -39,7 +39,7 @@ export default function StructureItem({ structure }) {
   async function deleteWithUndo() {
     if (!(await remove(structure.id))) return
     if (drawing.id === structure.id) drawing.discard()
-    showUndo(t('list.deleted', { name }), () => putBack(structure))
+    showUndo(t('common:deleted', { name }), () => putBack(structure))
   }
 
   return (

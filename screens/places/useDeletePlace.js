@@ -4,7 +4,7 @@ import { usePlaces } from '../../state/usePlaces'
 
 /** `(place) → Promise<boolean>`: deletes a place and offers it back. */
 export function useDeletePlace() {
-  const { t } = useTranslation('places')
+  const { t } = useTranslation()
   const { remove, putBack } = usePlaces()
 
   return async function deletePlace(place) {

@@ -37,7 +37,7 @@ export default function DateSheet() {
         className='flex-1'
         onPress={() => jumpToDateOf(now)}
       />
-      <Button label={t('date.done')} className='flex-1' onPress={closeSheet} />
+      <Button label={t('common:done')} className='flex-1' onPress={closeSheet} />
     </View>
   )
 

@@ -2,7 +2,7 @@ import { createLocalFrame } from '../geo/LocalFrame'
 import { roundPosition } from './Footprints'
 import { measuredHeightOf, parseLengthM } from './Heights'
 
-const DEFAULT_HEIGHT_M = 9
+export const DEFAULT_TREE_HEIGHT_M = 9
 const DEFAULT_CROWN_M = 5
 // Beyond these a value is in another unit, or a mistake.
 export const MAX_TREE_HEIGHT_M = 120
@@ -15,7 +15,7 @@ const CROWN_SIDES = 8
 export function treeHeightOf(tags) {
   const heightM = measuredHeightOf(tags)
   if (heightM && heightM <= MAX_TREE_HEIGHT_M) return { heightM, heightFrom: 'measured' }
-  return { heightM: DEFAULT_HEIGHT_M, heightFrom: 'default' }
+  return { heightM: DEFAULT_TREE_HEIGHT_M, heightFrom: 'default' }
 }
 
 /** The footprint of the crown round a trunk. */

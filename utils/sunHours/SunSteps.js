@@ -9,7 +9,7 @@ import { instantAt, localDayOf, localPartsOf } from '../time/LocalDay'
 import { DAY_MS, MINUTE_MS, MINUTES_PER_HOUR } from '../time/Minutes'
 
 export const DAY_STEP_MINUTES = 10
-const YEAR_STEP_MINUTES = 20
+export const YEAR_STEP_MINUTES = 20
 const YEAR_SAMPLE_DAYS = [1, 15]
 // Opposite seasons in pairs, so that the first few days already stand for the whole year.
 const YEAR_SAMPLE_MONTHS = [5, 11, 2, 8, 1, 7, 4, 10, 6, 12, 3, 9]
