@@ -79,7 +79,7 @@ export default function SettingsScreen({ navigation }) {
         </CardGroup>
         <View className='items-center gap-1 pb-2'>
           <Wordmark />
-          <Typography variant='body' tone='muted'>
+          <Typography variant='body' tone='muted' className='text-center'>
             {t('tagline')}
           </Typography>
           <Typography variant='body' tone='muted' selectable>

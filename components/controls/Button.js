@@ -4,6 +4,7 @@ import Icon from './Icon'
 import ProLock, { useProHint } from './ProLock'
 import Tappable from './Tappable'
 import Typography from './Typography'
+import { useHalfWidthClasses } from './useIsCramped'
 
 const KINDS = {
   primary: { surfaceClass: 'bg-filled', tone: 'white' },
@@ -13,7 +14,10 @@ const KINDS = {
   quiet: { surfaceClass: '', tone: 'soft' },
 }
 
-/** A labelled button. While `isBusy` it shows a spinner and takes no press. */
+/**
+ * A labelled button. While `isBusy` it shows a spinner and takes no press. With `isHalf` it shares
+ * a line of a wrapping row with one other, as long as the text size allows.
+ */
 export default function Button({
   label,
   icon,
@@ -21,18 +25,20 @@ export default function Button({
   isBusy = false,
   isLocked = false,
   isCompact = false,
+  isHalf = false,
   disabled = false,
   className = '',
   ...tappableProps
 }) {
   const { surfaceClass, tone } = KINDS[kind]
+  const halfClasses = useHalfWidthClasses()
   return (
     <Tappable
       aria-label={label}
       aria-busy={isBusy}
       accessibilityHint={useProHint(isLocked)}
       disabled={disabled || isBusy}
-      className={`min-h-11 min-w-11 flex-row items-center justify-center gap-2 rounded-xl px-3 py-2 ${surfaceClass} ${className}`}
+      className={`min-h-11 min-w-11 flex-row items-center justify-center gap-2 rounded-xl px-3 py-2 ${surfaceClass} ${isHalf ? halfClasses : ''} ${className}`}
       {...tappableProps}
     >
       {isBusy && <ActivityIndicator color={colors[tone]} />}

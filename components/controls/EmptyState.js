@@ -6,15 +6,17 @@ import Typography from './Typography'
 export default function EmptyState({ icon, message, detail, children }) {
   return (
     <View className='grow items-center justify-center gap-3 p-6'>
-      <Icon name={icon} sizePt={44} tone='muted' />
-      <Typography tone='soft' className='text-center'>
-        {message}
-      </Typography>
-      {detail && (
-        <Typography variant='body' tone='muted' className='text-center'>
-          {detail}
+      <Icon name={icon} sizePt={44} tone='sun' />
+      <View className='max-w-72 gap-1.5 pb-2'>
+        <Typography variant='heading' className='text-center'>
+          {message}
         </Typography>
-      )}
+        {detail && (
+          <Typography tone='muted' className='text-center leading-5'>
+            {detail}
+          </Typography>
+        )}
+      </View>
       {children}
     </View>
   )

@@ -8,7 +8,7 @@ import Icon from './Icon'
 import Typography from './Typography'
 
 // Below a page's header or the map's readouts, so that a search field stays in reach.
-const TOP_GAP_PT = 64
+const TOP_GAP_PT = 60
 const BOTTOM_GAP_PT = 12
 
 function NoticeCard({ message: { message, description, type, onUndo }, position }) {
@@ -29,21 +29,20 @@ function NoticeCard({ message: { message, description, type, onUndo }, position 
     <View
       role='alert'
       style={gap}
-      className={`mx-3 flex-row items-center rounded-2xl border bg-dock py-1 pl-4 pr-1 ${isError ? 'border-error' : 'border-outline'}`}
+      className={`mx-3 flex-row items-center rounded-2xl border bg-dock py-1 pl-3 pr-1 ${isError ? 'border-error' : 'border-outline'}`}
     >
-      <Icon
-        name={isError ? 'alert-circle' : 'information-circle'}
-        tone={isError ? 'error' : 'accent'}
-      />
-      <View className='flex-1 gap-0.5 py-2 pl-3'>
-        <Typography variant='strong'>{message}</Typography>
+      {isError && <Icon name='alert-circle' tone='error' />}
+      <View className='flex-1 gap-0.5 py-2 pl-2'>
+        <Typography variant='strong' isCompact>
+          {message}
+        </Typography>
         {description && (
-          <Typography variant='body' tone='soft'>
+          <Typography variant='body' tone='soft' isCompact>
             {description}
           </Typography>
         )}
       </View>
-      {onUndo && <Button kind='link' label={t('undo')} onPress={undo} />}
+      {onUndo && <Button kind='link' label={t('undo')} isCompact onPress={undo} />}
       <DiscButton icon='close' tone='soft' label={t('dismiss')} onPress={() => hideMessage()} />
     </View>
   )

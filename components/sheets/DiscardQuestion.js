@@ -8,19 +8,21 @@ export default function DiscardQuestion({ question, keepLabel, discardLabel, onK
   const { t } = useTranslation()
   return (
     <View className='gap-2'>
-      <Typography variant='strong' role='alert' aria-live='polite'>
+      <Typography variant='strong' isCompact role='alert' aria-live='polite'>
         {question}
       </Typography>
       <View className='flex-row gap-2'>
         <Button
           kind='secondary'
           label={keepLabel ?? t('keepEditing')}
+          isCompact
           className='flex-1'
           onPress={onKeep}
         />
         <Button
           kind='danger'
           label={discardLabel ?? t('discard')}
+          isCompact
           className='flex-1'
           onPress={onDiscard}
         />

@@ -48,6 +48,7 @@ export default function HoursRangeChoice() {
           label={t('range')}
           options={RANGES.map((value) => ({ value, label: t(`ranges.${value}`) }))}
           value={choice.hoursRange}
+          inPairs
           onChange={(hoursRange) => choose({ hoursRange })}
         />
       </Titled>
