@@ -85,15 +85,15 @@ function useArrivalAt(area) {
   useEffect(() => arrive(), [])
 }
 
-function Result({ job: { area, addressCount, skipped }, onShow }) {
+function Result({ job, onShow }) {
   const { t } = useTranslation('areas')
   const format = useFormat()
   useAnnouncement(t('summary.title'))
-  useArrivalAt(area)
+  useArrivalAt(job.area)
   return (
     <>
       <PageBody>
-        <ImportSummary area={area} addressCount={addressCount} skipped={skipped} format={format} />
+        <ImportSummary result={job} format={format} />
       </PageBody>
       <FooterButton icon='map-outline' label={t('showOnMap')} onPress={onShow} />
     </>

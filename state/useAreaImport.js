@@ -27,13 +27,14 @@ async function importFile(file, add, { onProgress, signal }) {
     onProgress: (share) => onProgress(READING_SHARE + share * (1 - READING_SHARE)),
     signal,
   }).catch(refuseAs('notSaved'))
-  return { area, addressCount: content.addresses.length, skipped: content.skipped }
+  const { addresses, skipped, heightDoubt } = content
+  return { area, addressCount: addresses.length, skipped, heightDoubt }
 }
 
 /**
  * Adds an area from a file that the user picks. Leaving the screen cancels it.
  * `job.status` is 'idle', 'working' (with `fileName`), 'refused' (with `reason`, and `fileName` if
- * one was picked) or 'added' (with `area`, `addressCount` and `skipped`).
+ * one was picked) or 'added' (with `area`, `addressCount`, `skipped` and `heightDoubt`).
  */
 export function useAreaImport() {
   const { filePicker } = useServices()

@@ -91,6 +91,12 @@ describe('adding a file', () => {
     expect(screen.getByText('Underground')).toBeVisible()
   })
 
+  test('the summary names a height column that was not used', async () => {
+    const text = geoJsonOf([boxFeature({ BLDG_ID: 7, MAX_HGT: 31 })])
+    await chooseFile({ name: 'city.geojson', text })
+    expect(screen.getByText('The column “max_hgt” was not used')).toBeVisible()
+  })
+
   test('its buildings cast at once, for a free user who is offline', async () => {
     await addTown({ isOnline: false })
     await press('Go to my location')

@@ -7,7 +7,8 @@ import ListRow from '../controls/ListRow'
 import Typography from '../controls/Typography'
 
 /** What a file held: found, estimated and skipped. */
-export default function ImportSummary({ area, addressCount, skipped, format }) {
+export default function ImportSummary({ result, format }) {
+  const { area, addressCount, skipped, heightDoubt } = result
   const { t } = useTranslation('areas')
   const figures = {
     buildings: format.number(area.buildingCount),
@@ -34,6 +35,16 @@ export default function ImportSummary({ area, addressCount, skipped, format }) {
             <Figure key={name} label={t(`summary.${name}`)} value={value} className='w-1/2' />
           ))}
         </View>
+        {heightDoubt && (
+          <View accessible className='gap-1 px-4 py-3'>
+            <Typography variant='strong' tone='sun'>
+              {t(`heightDoubt.${heightDoubt.kind}.cause`, { column: heightDoubt.key })}
+            </Typography>
+            <Typography variant='body' tone='soft'>
+              {t(`heightDoubt.${heightDoubt.kind}.remedy`, { column: heightDoubt.key })}
+            </Typography>
+          </View>
+        )}
         {area.estimatedShare > 0 && (
           <Typography variant='body' tone='muted' className='px-4 py-3'>
             {t('summary.estimateNote')}

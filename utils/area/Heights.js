@@ -3,6 +3,8 @@
 import { METRES_PER_FOOT } from '../units/Length'
 
 export const STOREY_HEIGHT_M = 3.3
+// Heights taken from satellite pictures sometimes miss the roof, and give a house half a metre.
+const MIN_STOREY_M = 2
 const INCHES_PER_FOOT = 12
 // Above these a value is a typing mistake or a code for "unknown", such as 9999.
 const MAX_HEIGHT_M = 900
@@ -90,7 +92,8 @@ export function measuredHeightOf(tags) {
 /** A building's `{heightM, heightFrom}` from its height or else its levels, or null. */
 export function statedHeightOf(tags) {
   const heightM = measuredHeightOf(tags)
-  if (heightM) return { heightM, heightFrom: 'measured' }
   const levels = firstPlausible(tags, LEVEL_KEYS, parseCount, MAX_LEVELS)
+  const isTooLow = levels && heightM < MIN_STOREY_M
+  if (heightM && !isTooLow) return { heightM, heightFrom: 'measured' }
   return levels && { heightM: levels * STOREY_HEIGHT_M, heightFrom: 'levels' }
 }

@@ -27,6 +27,7 @@ test.each([
   { NUM_FLOORS: 4 },
   { height: 'tall', levels: 4 },
   { height: null, levels: 4 },
+  { height: 0.4, levels: 4 },
 ])('%j is four storeys of 3.3 m', (properties) => {
   expect(heightOf(properties)).toEqual({ heightM: 13.2, heightFrom: 'levels' })
 })
