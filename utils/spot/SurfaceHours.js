@@ -1,5 +1,5 @@
 import { instantAt, localDayOf } from '../time/LocalDay'
-import { approximateZoneAt } from '../time/Zones'
+import { approximateZoneAt, isKnownZone } from '../time/Zones'
 import { levelOf } from './Floors'
 import { createSpot } from './Spot'
 import { sunHoursOf, sunPathOf, traceDay } from './SpotDay'
@@ -11,7 +11,7 @@ import { sunHoursOf, sunPathOf, traceDay } from './SpotDay'
 export function* surfaceHoursInSteps(scene, { lat, lon, timeZone }, date) {
   const spot = createSpot(scene, { lat, lon })
   if (spot.coverage === 'none') return null
-  const zone = timeZone ?? approximateZoneAt(lon)
+  const zone = isKnownZone(timeZone) ? timeZone : approximateZoneAt(lon)
   const sunPath = sunPathOf(localDayOf(instantAt(date, zone), zone), spot.point)
   yield
   const hours = sunHoursOf(traceDay(spot, sunPath))
