@@ -4,7 +4,7 @@
 
 import { readFileSync, writeFileSync } from 'node:fs'
 import { gunzipSync } from 'node:zlib'
-import { fold } from '../utils/search/Folding'
+import { fold, wordsOf } from '../utils/search/Folding'
 import { buildNameIndex } from '../utils/search/NameIndex'
 import { MATCH_POINTS, scoreOf } from '../utils/search/Ranking'
 
@@ -28,12 +28,12 @@ const UNICODE_SCRIPTS = {
 }
 const MIN_LATER_WORD_LENGTH = 4
 const COUNTRY_NICKNAMES = {
-  US: 'USA America',
-  GB: 'UK Great Britain',
-  AE: 'UAE',
-  NL: 'Holland',
-  TR: 'Turkey',
-  CZ: 'Czech Republic',
+  US: ['USA', 'United States of America'],
+  GB: ['UK', 'Great Britain'],
+  AE: ['UAE'],
+  NL: ['Holland'],
+  TR: ['Turkey'],
+  CZ: ['Czech Republic'],
 }
 
 const roundToTenMetres = (text) => Number(Number(text).toFixed(4))
@@ -64,6 +64,15 @@ function readTowns(path) {
 
 const localeOf = (countryCode) => new Intl.Locale(`und-${countryCode}`).maximize()
 
+const countryNameIn = (language, code) =>
+  new Intl.DisplayNames([language, 'en'], { type: 'region' }).of(code)
+
+function countryNamesOf(code) {
+  const languages = [...LANGUAGES, localeOf(code).language]
+  const names = languages.map((language) => countryNameIn(language, code))
+  return names.concat(COUNTRY_NICKNAMES[code] ?? [])
+}
+
 function isInLocalScript(name, countryCode) {
   const { script } = localeOf(countryCode)
   const scripts = UNICODE_SCRIPTS[script] ?? [script]
@@ -92,7 +101,7 @@ function nameEntriesOf(town, townId) {
   const otherNames = town.otherNames.filter((other) => isWorthIndexing(other, town))
   // A country's name leads to its capital.
   const isCapital = town.featureCode === 'PPLC'
-  const countryNames = isCapital ? Object.values(describeCountry(town.countryCode).names) : []
+  const countryNames = isCapital ? countryNamesOf(town.countryCode) : []
   const namesByKind = {
     ownName: [name, fold(town.asciiName), ...saintSpellings],
     otherName: [...otherNames, ...countryNames].map(fold),
@@ -110,17 +119,17 @@ function nameEntriesOf(town, townId) {
 
 function describeRegion(key, name = '') {
   const [countryCode, code] = key.split('.')
-  // Letters are a code that people write, such as TX. Numbers are only GeoNames' own.
+  // Letters are a code that people write, such as TX. Numbers are only GeoNames' own, and
+  // there people write initials, such as NSW.
   const abbreviation = /^[A-Z]+$/.test(code) ? code : ''
-  return { name, countryCode, folded: foldTogether([name, abbreviation]) }
+  const initials = wordsOf(name).map(([initial]) => initial)
+  return { name, countryCode, folded: foldTogether([name, abbreviation || initials.join('')]) }
 }
 
 function describeCountry(code) {
-  const nameIn = (language) => new Intl.DisplayNames([language, 'en'], { type: 'region' }).of(code)
-  const names = Object.fromEntries(LANGUAGES.map((language) => [language, nameIn(language)]))
-  const ownName = nameIn(localeOf(code).language)
-  const folded = foldTogether([...Object.values(names), ownName, code, COUNTRY_NICKNAMES[code]])
-  return { code, names, folded }
+  const names = LANGUAGES.map((language) => [language, countryNameIn(language, code)])
+  const folded = foldTogether([...countryNamesOf(code), code])
+  return { code, names: Object.fromEntries(names), folded }
 }
 
 function buildGazetteer(towns, regionNames) {

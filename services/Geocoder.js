@@ -29,8 +29,8 @@ export function createGeocoder(areaLibrary) {
 
   async function indexArea(area) {
     const { town } = (await loadGazetteer()).nearestTown(area.center)
-    const entries = await runInSlices(indexAreaNames(await areaLibrary.loadNames(area.id)))
-    return { entries, town }
+    const names = await runInSlices(indexAreaNames(await areaLibrary.loadNames(area.id)))
+    return { names, town }
   }
 
   /** An area whose names can't be read is left out, and is tried again at the next call. */

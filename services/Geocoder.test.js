@@ -34,6 +34,12 @@ describe('searching towns', () => {
     ['Paris', 'Paris | Île-de-France, France'],
     ['Paris, Texas', 'Paris | Texas, United States'],
     ['paris tx usa', 'Paris | Texas, United States'],
+    ['Sydney NSW', 'Sydney | New South Wales, Australia'],
+    ['UK', 'London | England, United Kingdom'],
+    ['日本', 'Tokyo | Japan'],
+    ['Ft. Worth', 'Fort Worth | Texas, United States'],
+    ['10 Downing Street London SW1A 2AA', 'London | England, United Kingdom'],
+    ['Toronto, ON M5V 3L9', 'Toronto | Ontario, Canada'],
     ['69003 Lyon', 'Lyon | Auvergne-Rhône-Alpes, France'],
     ['221B Baker Street, London', 'London | England, United Kingdom'],
     ['5 avenue Anatole France, 75007 Paris', 'Paris | Île-de-France, France'],
@@ -50,7 +56,7 @@ describe('searching towns', () => {
     expect(await bestFor('Munich', { language: 'fr' })).toBe('Munich | Bavaria, Allemagne')
   })
 
-  test.each(['', ' , ', '.*', 'constructor', 'a '.repeat(500)])(
+  test.each(['', ' , ', '.*', 'constructor', '10 Downing Street', 'a '.repeat(500)])(
     'odd text %# finds nothing',
     async (text) => {
       expect(await bundled.geocoder.search(text)).toEqual([])
@@ -66,6 +72,15 @@ describe('searching covered areas', () => {
     ['Berlin Unter den Linden 6', 'Unter den Linden 6 | Berlin Mitte, Germany'],
     ['Unter den Linden 6, 10117 Berlin, Germany', 'Unter den Linden 6 | Berlin Mitte, Germany'],
     ['Friedrichstr. 100', 'Friedrichstraße 100 | Berlin Mitte, Germany'],
+    ['Friedrich Str. 100', 'Friedrichstraße 100 | Berlin Mitte, Germany'],
+    ['Spandauerstr.2', 'Spandauer Straße 2 | Berlin Mitte, Germany'],
+    ['Rathausstraße5', 'Rathausstraße 5 | Berlin Mitte, Germany'],
+    ['Franzoesische Strasse', 'Französische Straße | Berlin Mitte, Germany'],
+    ['Unter den Linden 6 Apt 4B, D-10117 Berlin', 'Unter den Linden 6 | Berlin Mitte, Germany'],
+    ['Berliner Dom, Am Lustgarten, 10178 Berlin', 'Berliner Dom | Berlin Mitte, Germany'],
+    ['Bd des Moulins', 'Boulevard des Moulins | Monaco'],
+    ['Av. St Michel', 'Avenue Saint-Michel | Monaco'],
+    ['Ave de Monte-Carlo', 'Avenue de Monte-Carlo | Monaco'],
     ['Unter den Linden 999', 'Unter den Linden | Berlin Mitte, Germany'],
     ['avenue ostende', "Avenue d'Ostende | Monaco"],
   ])('"%s" finds %s', async (text, expected) => {

@@ -18,13 +18,13 @@ export function labelOf({ entry, house }, country) {
 }
 
 /**
- * @param {object} sources the gazetteer, and the `{entries}` of the areas around the point
+ * @param {object} sources the gazetteer, and the `{names}` of the areas around the point
  * @returns `{kind: 'address'|'street'|'spot'|'town', name, distanceM}`
  */
 export function nearestName({ gazetteer, areas }, point, language) {
   const { town, distanceM } = gazetteer.nearestTown(point)
   const nearby = areas
-    .flatMap(({ entries }) => namesWithin(entries, point, NAME_REACH_M))
+    .flatMap(({ names }) => namesWithin(names, point, NAME_REACH_M))
     .sort((first, second) => first.distanceM - second.distanceM)
   if (nearby.length === 0) {
     const name = [...new Set([town.name, town.country.names[language]])].join(', ')

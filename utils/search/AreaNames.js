@@ -20,8 +20,9 @@ function plainNumber(number) {
 }
 
 /**
- * A generator that returns one `{kind, name, folded, lat, lon, houses}` for each street and spot.
- * A street that only addresses name is placed at the first of them.
+ * A generator that returns `{entries, allFolded}`: a `{kind, name, folded, lat, lon, houses}` for
+ * each street and spot, and all of their names as one text. A street that only addresses name is
+ * placed at the first of them.
  */
 export function* indexAreaNames({ addresses, spots }) {
   const entryOf = (kind, name, { lat, lon }) => ({
@@ -47,9 +48,10 @@ export function* indexAreaNames({ addresses, spots }) {
     yield
   }
   // Shortest first, so that a search that stops early has met every whole name.
-  return [...streets.values(), ...others].sort(
+  const entries = [...streets.values(), ...others].sort(
     (first, second) => first.folded.length - second.folded.length
   )
+  return { entries, allFolded: entries.map(({ folded }) => folded).join(' ') }
 }
 
 /** The 21 of "21 212th Street" does not start the street's name, but "212 Street" is that name. */
@@ -77,9 +79,11 @@ const isHouseNumber = (words) =>
   /^\d/.test(words[0]) && words.every((word) => NUMBER_WORD.test(word))
 
 /** The entries whose names take the most words, leaving none or a street's house number. */
-function bestFitsOf(entries, words) {
-  // One word that the name must have rules out nearly all of them quickly.
-  const keyWord = words.find((word) => !NUMBER_WORD.test(word)) ?? words[words.length - 1]
+function bestFitsOf({ entries, allFolded }, words) {
+  // The words that a name must have rule out most areas, and then nearly all names, quickly.
+  const neededWords = words.filter((word) => !NUMBER_WORD.test(word))
+  if (!neededWords.every((word) => allFolded.includes(word))) return []
+  const keyWord = neededWords[0] ?? words[words.length - 1]
   const fitsByWordsLeft = words.map(() => [])
   for (const entry of entries.filter(({ folded }) => folded.includes(keyWord))) {
     if (fitsByWordsLeft[0].length === MAX_MATCHES) break
@@ -119,9 +123,9 @@ function housesNumbered(houses, numberWords) {
 }
 
 /** Each `{entry, house?, nameWords, matchPoints}` that folded words could mean, in any order. */
-export function matchAreaNames(entries, words) {
+export function matchAreaNames(names, words) {
   const matches = []
-  for (const { entry, nameWords, numberWords } of bestFitsOf(entries, words)) {
+  for (const { entry, nameWords, numberWords } of bestFitsOf(names, words)) {
     if (matches.length >= MAX_MATCHES) break
     const match = { entry, nameWords, matchPoints: matchPointsOf(entry.folded, nameWords) }
     const houses = housesNumbered(entry.houses, numberWords)
@@ -133,7 +137,7 @@ export function matchAreaNames(entries, words) {
 }
 
 /** Every `{entry, house?, distanceM}` within reach of a point. */
-export function namesWithin(entries, point, radiusM) {
+export function namesWithin({ entries }, point, radiusM) {
   const bbox = bboxAround(point, radiusM)
   const found = []
   function consider(entry, house) {

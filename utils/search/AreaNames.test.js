@@ -5,8 +5,8 @@ import { wordsOf } from './Folding'
 /** The house numbers that the text finds on a street. */
 function numbersFound(text, street, numbers) {
   const addresses = numbers.map((number) => ({ street, number, lat: 0, lon: 0 }))
-  const entries = runToEnd(indexAreaNames({ addresses, spots: [] }))
-  const matches = matchAreaNames(entries, wordsOf(text))
+  const names = runToEnd(indexAreaNames({ addresses, spots: [] }))
+  const matches = matchAreaNames(names, wordsOf(text))
   return matches.map(({ house }) => house?.number)
 }
 

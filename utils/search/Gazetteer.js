@@ -93,6 +93,6 @@ export function openGazetteer({ towns, regions, countries, nameIndex }) {
 }
 
 /** Whether a folded word starts a name or the code of the town's region or country. */
-export function saysWhere(word, { region, country }) {
+function saysWhere(word, { region, country }) {
   return hasWordStarting(region.folded, word) || hasWordStarting(country.folded, word)
 }

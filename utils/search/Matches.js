@@ -46,9 +46,9 @@ function trimmingsOf(words, area, town) {
   return startsWithTown ? [...trimmings, words.slice(townWords.length)] : trimmings
 }
 
-function matchInArea({ area, town, entries }, words) {
+function matchInArea({ area, town, names }, words) {
   const trimmings = trimmingsOf(words, area, town)
-  return firstMatches(trimmings, (trimmed) => matchAreaNames(entries, trimmed)).map((match) => {
+  return firstMatches(trimmings, (trimmed) => matchAreaNames(names, trimmed)).map((match) => {
     const population = POPULATION_OF_KIND[match.entry.kind]
     // Houses share their street's point here, so that nearness never reorders their numbers.
     return { ...match, area, town, population, point: match.entry }

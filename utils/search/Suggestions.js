@@ -44,7 +44,7 @@ function isWorthItsRow({ kind, name, areaId }, index, suggestions) {
 }
 
 /**
- * @param {object} sources the gazetteer, and each covered area as `{area, town, entries}`
+ * @param {object} sources the gazetteer, and each covered area as `{area, town, names}`
  * @returns `{kind: 'town'|'street'|'address'|'spot', name, detail, lat, lon, areaId?}`, best first
  */
 export function suggest(sources, text, { near, language }) {
