@@ -6,11 +6,10 @@ import DiscButton from '../components/controls/DiscButton'
 import Tappable from '../components/controls/Tappable'
 import Typography from '../components/controls/Typography'
 import { instantAt, localPartsOf } from '../utils/time/LocalDay'
-import { DAY_MS } from '../utils/time/Minutes'
+import { DAY_MS, MONTHS_PER_YEAR } from '../utils/time/Minutes'
 
 const DAYS_PER_WEEK = 7
 const WEEKS_SHOWN = 6
-const MONTHS_PER_YEAR = 12
 
 /** Six weeks from the Monday on or before the first of a month, each day as its midnight UTC. */
 function weeksOf(monthStart) {

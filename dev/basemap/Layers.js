@@ -23,6 +23,12 @@ const LINE_TAGS = {
   footpaths: { highway: ['footway', 'path', 'steps'] },
 }
 
+const TAGS_BY_GEOMETRY = {
+  Polygon: SURFACE_TAGS,
+  MultiPolygon: SURFACE_TAGS,
+  LineString: LINE_TAGS,
+}
+
 // Pavements mapped beside their street would draw every street three times.
 const HIDDEN_TAGS = {
   tunnel: ['yes', 'building_passage'],
@@ -36,8 +42,6 @@ const hasAny = (tags, wanted) =>
 /** The layer that a GeoJSON feature is drawn on, if any. */
 export function layerOf({ properties: tags, geometry }) {
   if (hasAny(tags, HIDDEN_TAGS) || Number(tags.level) < 0) return undefined
-  const layers =
-    { Polygon: SURFACE_TAGS, MultiPolygon: SURFACE_TAGS, LineString: LINE_TAGS }[geometry.type] ??
-    {}
+  const layers = TAGS_BY_GEOMETRY[geometry.type] ?? {}
   return Object.keys(layers).find((layer) => hasAny(tags, layers[layer]))
 }

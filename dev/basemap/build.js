@@ -8,7 +8,7 @@ import { feature } from 'topojson-client'
 import atlas from 'world-atlas/countries-110m.json'
 import { toWorld } from '../../utils/camera/Mercator'
 import { wrapLongitude } from '../../utils/geo/Angles'
-import { bboxOf } from '../../utils/geo/Bbox'
+import { bboxOf, middleOf } from '../../utils/geo/Bbox'
 import { createLocalFrame } from '../../utils/geo/LocalFrame'
 import { layerOf } from './Layers'
 import { pathTextOf, seaBeside, straightRunsOf } from './Lines'
@@ -29,8 +29,8 @@ function buildArea(osmFile) {
   const options = { completeFeature: true, renderTagged: true, excludeWay: false }
   const { features } = osm2geojson(xml, options)
   const streets = features.filter((each) => layerOf(each) === 'streets')
-  const { west, south, east, north } = bboxOf(streets.flatMap((each) => each.geometry.coordinates))
-  const frame = createLocalFrame({ lat: (south + north) / 2, lon: (west + east) / 2 })
+  const bbox = bboxOf(streets.flatMap((each) => each.geometry.coordinates))
+  const frame = createLocalFrame(middleOf(bbox))
   const linesOf = ({ geometry }) =>
     partsOf(geometry).map((part) => part.map(([lon, lat]) => frame.toLocal({ lat, lon })))
 
@@ -44,8 +44,9 @@ function buildArea(osmFile) {
   const linesByName = {}
   for (const { layer, name, lines } of shapes) {
     paths[layer] = [...(paths[layer] ?? []), pathTextOf(lines)]
-    if (name && NAMED_LAYERS.includes(layer))
+    if (name && NAMED_LAYERS.includes(layer)) {
       linesByName[name] = lines.concat(linesByName[name] ?? [])
+    }
   }
   const names = Object.entries(linesByName)
     .flatMap(([name, lines]) => straightRunsOf(lines).map((run) => ({ name, ...run })))

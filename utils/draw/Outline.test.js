@@ -27,6 +27,7 @@ describe('faultOfOutline', () => {
     ['a clockwise square', '0,0 0,10 10,10 10,0'],
     ['a U, whose arms end on one line', '0,0 30,0 30,30 20,30 20,10 10,10 10,30 0,30'],
     ['a corner in the middle of a wall', '0,0 5,0 10,0 10,10'],
+    ['a corner just under 2 km away', '0,0 10,0 0,1980'],
     ['a fence 10 cm thick', '0,0 10,0 10,0.1 0,0.1'],
   ])('accepts %s', (name, corners) => {
     expect(faultOfOutline(outline(corners))).toBeNull()
@@ -40,7 +41,7 @@ describe('faultOfOutline', () => {
     ['an edge that doubles back on the one before', '0,0 20,0 10,0 10,10', 'crossesItself'],
     ['three corners in a line', '0,0 10,10 20,20', 'noArea'],
     ['four corners in a line', '0,0 10,0 20,0 30,0', 'noArea'],
-    ['a corner 3 km away', '0,0 10,0 0,3000', 'tooLarge'],
+    ['a corner just over 2 km away', '0,0 10,0 0,2020', 'tooLarge'],
   ])('refuses %s', (name, corners, fault) => {
     expect(faultOfOutline(outline(corners))).toBe(fault)
   })

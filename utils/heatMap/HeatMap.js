@@ -1,7 +1,7 @@
 // A heat map is made from a request `{period, point, areas, structures, scene, bounds,
 // metresPerPoint}`, and keeps it, so that its legend and its figures always speak of what it shows.
 
-import { boundsAround, boundsOverlap } from '../geo/Bounds'
+import { boundsContain } from '../geo/Bounds'
 import { coverageAt } from '../shadow/Coverage'
 import { surfaceAt } from '../shadow/Surface'
 import { gridHoursInSteps } from '../sunHours/GridHours'
@@ -32,10 +32,11 @@ export function* heatMapInSteps(request) {
   const counting = gridHoursInSteps(scene, grid, steps)
   let early = null
   let step = counting.next()
-  for (; !step.done; step = counting.next()) {
+  while (!step.done) {
     const { share, hours } = step.value
     if (hours && hours !== early?.hours) early = { ...base, hours, isFinal: false }
     yield { share, early }
+    step = counting.next()
   }
   return { ...base, hours: step.value, isFinal: true }
 }
@@ -61,7 +62,7 @@ export function stalenessOf({ request: made }, wanted) {
 }
 
 export function isOnHeatMap({ request: { scene }, grid }, point) {
-  return boundsOverlap(grid, boundsAround(scene.frame.toLocal(point), 0))
+  return boundsContain(grid, scene.frame.toLocal(point))
 }
 
 /**

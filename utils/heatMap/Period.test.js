@@ -1,6 +1,6 @@
 import { localDayOf } from '../time/LocalDay'
 import { MINUTE_MS } from '../time/Minutes'
-import { periodInstantOf, sunStepsOf, whySunless } from './Period'
+import { isSamePeriod, periodInstantOf, sunStepsOf, whySunless } from './Period'
 
 const timeZone = 'Europe/Oslo'
 const OSLO = { lat: 59.91, lon: 10.75 }
@@ -33,6 +33,13 @@ test('two times may end at midnight', () => {
   const lastHour = { fromMinute: 23 * 60, toMinute: 24 * 60 }
   const steps = sunStepsOf(periodAt('betweenTimes', midsummer('12:00'), lastHour), TROMSO)
   expect(steps.days[0]).toHaveLength(6)
+})
+
+test.each(['fromMinute', 'toMinute'])('two times with another %s are another period', (end) => {
+  const times = { fromMinute: 9 * 60, toMinute: 17 * 60 }
+  const before = periodAt('betweenTimes', MIDWINTER_NOON, times)
+  const after = periodAt('betweenTimes', MIDWINTER_NOON, { ...times, [end]: 12 * 60 })
+  expect(isSamePeriod(before, after)).toBe(false)
 })
 
 describe('whySunless', () => {

@@ -9,6 +9,9 @@ const center = { lat: 52.52, lon: 13.4 }
 const SOUTH_AT_45 = { azimuthDeg: 180, elevationDeg: 45 }
 const HOUSE = boxCaster({ center, id: 'house', northM: -20, heightM: 10 })
 const OVER_HOUSE = boxCorners({ northM: -20, widthM: 14, depthM: 14 })
+// prettier-ignore
+const U_CORNERS = [[0, 0], [30, 0], [30, 30], [25, 30], [25, 5], [5, 5], [5, 30], [0, 30]]
+const U_BUILDING = polygonCaster({ center, corners: U_CORNERS })
 
 function structure({ corners = OVER_HOUSE, about = center, ...fields }) {
   const vertices = corners.map(([x, y]) => createLocalFrame(about).toLatLon({ x, y }))
@@ -58,10 +61,12 @@ describe('an eraser', () => {
   })
 
   test('removes a U-shaped building traced exactly', () => {
-    // prettier-ignore
-    const corners = [[0, 0], [30, 0], [30, 30], [25, 30], [25, 5], [5, 5], [5, 30], [0, 30]]
+    expect(idsIn(sceneWith([U_BUILDING], eraser(U_CORNERS)))).toEqual([])
+  })
 
-    expect(idsIn(sceneWith([polygonCaster({ center, corners })], eraser(corners)))).toEqual([])
+  test('removes a U-shaped building by the centroid in its yard', () => {
+    const inYard = boxCorners({ eastM: 15, northM: 13, widthM: 4, depthM: 4 })
+    expect(idsIn(sceneWith([U_BUILDING], eraser(inYard)))).toEqual([])
   })
 
   test('never removes a drawing', () => {

@@ -39,3 +39,10 @@ test('in a courtyard the building’s own estimated height gives a range', () =>
   const [lower, higher] = hoursRangeOn('2027-03-20', moveToFloor(spotAmong([court]), 2))
   expect(lower - higher).toBeGreaterThan(1)
 })
+
+test('the roof under the spot keeps its height while its neighbours’ change', () => {
+  const roof = houseOverTheSpot({ heightM: 10, heightFrom: 'levels' })
+  const spot = spotAmong([roof, blockToTheSouth({ heightFrom: 'levels' })])
+
+  expect(hoursRangeOn('2027-12-21', spot)).toEqual(['7.1', '0.0'])
+})

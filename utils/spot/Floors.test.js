@@ -1,4 +1,4 @@
-import { boxCaster, boxCorners, polygonCaster } from '../../tests/support/casters'
+import { boxCaster, boxCorners, polygonCaster, treeCaster } from '../../tests/support/casters'
 import { BALCONY, blockToTheSouth, houseOverTheSpot } from '../../tests/support/parisBalcony'
 import { spotAmong } from '../../tests/support/spots'
 import { compassPointOf } from '../geo/Angles'
@@ -47,6 +47,13 @@ test('a wall on a sliver between two outlines is passed over', () => {
 
 test('a wall counts where it rises above a low neighbour', () => {
   expect(facingOn(2, [houseOverTheSpot(), neighbour({ heightM: 4 })])).toBe('s')
+})
+
+test('the edge of a tree that hangs over the roof is no wall', () => {
+  const tree = treeCaster({ center, widthM: 2, depthM: 3.8, heightM: 25 })
+  const { wall } = moveToFloor(spotAmong([houseOverTheSpot(), tree]), 2)
+
+  expect(wall.prism.caster.id).toBe('house')
 })
 
 test('a courtyard’s wall faces into the courtyard', () => {

@@ -12,6 +12,7 @@ function shadesCell(fill, { crown, rings, heightM }, x, y, levelM) {
   const northM = fill.firstCenterY + y / fill.cellsPerM
   const lengthM = shadowLengthM(heightM - levelM, shadow)
 
+  // How far the cell's centre is from the nearest point of the line that the crown slides along.
   let slideM = (eastM - crown.x) * alongX + (northM - crown.y) * alongY
   if (slideM < 0) slideM = 0
   if (slideM > lengthM) slideM = lengthM
@@ -24,8 +25,8 @@ function shadesCell(fill, { crown, rings, heightM }, x, y, levelM) {
   return distanceToWallM(rings[0], eastM, northM, shadow) < lengthM
 }
 
-/** Marks the cells that a prism with a `crown` shades. `length` is its shadow's on the ground. */
-export function fillBehindCrown(fill, tree, length) {
+/** Marks the cells that a prism with a `crown` shades. On the ground it reaches `lengthInCells`. */
+export function fillBehindCrown(fill, tree, lengthInCells) {
   const { alongX, alongY, cellsPerM, columns, columnsPerRow, levelsM, shadedSteps } = fill
   const { crown, heightM } = tree
   const centerX = (crown.x - fill.firstCenterX) * cellsPerM
@@ -33,16 +34,17 @@ export function fillBehindCrown(fill, tree, length) {
   const radius = crown.outerRadiusM * cellsPerM
 
   // The box around the slid outer circle, cut to the grid.
-  let south = centerY - radius + (alongY < 0 ? alongY * length : 0)
-  let north = centerY + radius + (alongY < 0 ? 0 : alongY * length)
-  let west = centerX - radius + (alongX < 0 ? alongX * length : 0)
-  let east = centerX + radius + (alongX < 0 ? 0 : alongX * length)
+  let south = centerY - radius + (alongY < 0 ? alongY * lengthInCells : 0)
+  let north = centerY + radius + (alongY < 0 ? 0 : alongY * lengthInCells)
+  let west = centerX - radius + (alongX < 0 ? alongX * lengthInCells : 0)
+  let east = centerX + radius + (alongX < 0 ? 0 : alongX * lengthInCells)
   if (south < 0) south = 0
   if (north > fill.lastRow) north = fill.lastRow
   if (west < 0) west = 0
   if (east > fill.lastColumn) east = fill.lastColumn
   if (north < 0) return
 
+  // On each row, only cells this near to the shadow's middle line can be in it.
   const halfSpan = radius / (alongY < 0 ? -alongY : alongY)
   for (let y = north | 0; y >= south; y--) {
     const middle = centerX + (y - centerY) * columnsPerRow

@@ -5,22 +5,22 @@
 //  sun →    ╲  ·  ·  ·  ╲       height towards the ground. A cell is shaded when it lies between
 //       from ●╌╌╌╌╌╌╌╌╌╌╌○      the two long sides, and its surface is below that plane.
 
-function fillBehindWall(fill, fromX, fromY, toX, toY, heightM, length) {
+function fillBehindWall(fill, fromX, fromY, toX, toY, heightM, lengthInCells) {
   const { alongX, alongY } = fill
 
   // The box around the parallelogram, cut to the grid. Many hold no cell's centre at all.
   let south = fromY < toY ? fromY : toY
   let north = fromY < toY ? toY : fromY
-  if (alongY < 0) south += alongY * length
-  else north += alongY * length
+  if (alongY < 0) south += alongY * lengthInCells
+  else north += alongY * lengthInCells
   if (south < 0) south = 0
   if (north > fill.lastRow) north = fill.lastRow
   if (north < 0 || (north | 0) < south) return
 
   let west = fromX < toX ? fromX : toX
   let east = fromX < toX ? toX : fromX
-  if (alongX < 0) west += alongX * length
-  else east += alongX * length
+  if (alongX < 0) west += alongX * lengthInCells
+  else east += alongX * lengthInCells
   if (west < 0) west = 0
   if (east > fill.lastColumn) east = fill.lastColumn
   if (east < 0 || (east | 0) < west) return
@@ -38,7 +38,7 @@ function fillBehindWall(fill, fromX, fromY, toX, toY, heightM, length) {
   const risePerRowM = ((toX - fromX) * dropPerCellM) / width
   const topAtFirstCellM = heightM - fromX * risePerColumnM - fromY * risePerRowM
   // This is 0, unless the 2 km cap has cut the shadow short.
-  const topAtTipM = heightM - length * dropPerCellM
+  const topAtTipM = heightM - lengthInCells * dropPerCellM
 
   for (let y = north | 0; y >= south; y--) {
     const shift = y * columnsPerRow
@@ -59,8 +59,8 @@ function fillBehindWall(fill, fromX, fromY, toX, toY, heightM, length) {
   }
 }
 
-/** Marks the cells that a ring's walls shade. `length` is their shadow's on the ground. */
-export function fillBehindRing(fill, ring, heightM, length) {
+/** Marks the cells that a ring's walls shade. On the ground they reach `lengthInCells`. */
+export function fillBehindRing(fill, ring, heightM, lengthInCells) {
   const { alongX, alongY, firstCenterX, firstCenterY, cellsPerM } = fill
   const end = ring.length
   let fromX = (ring[end - 2] - firstCenterX) * cellsPerM
@@ -69,7 +69,7 @@ export function fillBehindRing(fill, ring, heightM, length) {
     const toX = (ring[at] - firstCenterX) * cellsPerM
     const toY = (ring[at + 1] - firstCenterY) * cellsPerM
     const facesAway = (toY - fromY) * alongX > (toX - fromX) * alongY
-    if (facesAway) fillBehindWall(fill, fromX, fromY, toX, toY, heightM, length)
+    if (facesAway) fillBehindWall(fill, fromX, fromY, toX, toY, heightM, lengthInCells)
     fromX = toX
     fromY = toY
   }
