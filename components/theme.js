@@ -29,6 +29,8 @@ export const colors = {
   // Anything lighter is unreadable over a light map.
   floating: 'rgba(0,0,0,0.85)',
   backdrop: 'rgba(0,0,0,0.7)',
+  // On Android, a touch on a view with no background goes to the map's gestures underneath.
+  nearlyClear: 'rgba(0,0,0,0.005)',
   hairline: 'rgba(255,255,255,0.12)',
   separator: 'rgba(255,255,255,0.08)',
 }

@@ -9,7 +9,7 @@ export default function AreaPin({ name, onPress }) {
   return (
     <Tappable
       aria-label={t('goTo', { name })}
-      className='min-h-11 items-center justify-end gap-0.5'
+      className='min-h-11 items-center justify-end gap-0.5 bg-nearlyClear'
       onPress={onPress}
     >
       <PinLabel icon='sunny' tone='sun' name={name} className='max-w-40' />

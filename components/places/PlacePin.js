@@ -9,7 +9,7 @@ export default function PlacePin({ name, isNamed, onPress }) {
   return (
     <Tappable
       aria-label={t('pin', { name })}
-      className='min-h-11 min-w-11 items-center justify-end'
+      className='min-h-11 min-w-11 items-center justify-end bg-nearlyClear'
       onPress={onPress}
     >
       <PinLabel icon='bookmark' tone='accent' name={isNamed ? name : null} className='max-w-32' />
