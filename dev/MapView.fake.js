@@ -14,7 +14,7 @@ import { basemapColors } from './basemap/style'
 /** Unlike the app's first guess on purpose: overlays line up only if the app measures the lens. */
 const FOCAL_LENGTH_PER_HEIGHT = 1.3
 
-export default function FakeMapView({ ref, initialCamera, mode, onReady }) {
+export default function FakeMapView({ ref, initialCamera, mode, coveredPt, onReady }) {
   const camera = useRef(limitCamera(initialCamera))
   const viewport = useRef(null)
   const background = useSharedValue(BARE_LAND.background)
@@ -59,7 +59,7 @@ export default function FakeMapView({ ref, initialCamera, mode, onReady }) {
           <Picture picture={picture} />
         </Group>
       </Canvas>
-      <Text style={styles.logo} allowFontScaling={false}>
+      <Text style={[styles.logo, { marginBottom: coveredPt }]} allowFontScaling={false}>
         {mode === 'satellite' ? 'Stand-in map\nNo imagery' : 'Stand-in map'}
       </Text>
     </View>

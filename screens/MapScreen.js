@@ -29,6 +29,7 @@ export default function MapScreen() {
       <View className='flex-1 overflow-hidden'>
         <MapLift>
           <MapLayers />
+          <DataCredit />
         </MapLift>
         <StatusBarScrim heightPt={insets.top} />
         <View
@@ -47,10 +48,8 @@ export default function MapScreen() {
             </View>
           </View>
           {isDrawing ? <DrawGuide /> : <MapControls />}
-          {/* The left of this strip stays clear for Google's logo. */}
-          <View pointerEvents='box-none' className='h-9 items-end justify-center pl-20'>
-            <DataCredit />
-          </View>
+          {/* Room for Google's logo and the data credit. */}
+          <View pointerEvents='none' className='h-9' />
         </View>
       </View>
       <View className='bg-dock' style={{ paddingBottom: insets.bottom }}>

@@ -1,5 +1,5 @@
 import Constants from 'expo-constants'
-import { useImperativeHandle, useRef } from 'react'
+import { useImperativeHandle, useRef, useState } from 'react'
 import { Platform, StyleSheet } from 'react-native'
 import NativeMap, { PROVIDER_GOOGLE } from 'react-native-maps'
 import { limitCamera, MAX_ZOOM, MIN_ZOOM } from '../utils/camera/Limits'
@@ -23,6 +23,11 @@ function toGoogleCamera(camera) {
   return { center: { latitude: lat, longitude: lon }, zoom, heading: headingDeg, pitch: tiltDeg }
 }
 
+/** Padding moves the logo. As much of it at the top keeps the camera's centre in the middle. */
+function paddingFor(coveredPt) {
+  return { top: coveredPt, bottom: coveredPt, left: 0, right: 0 }
+}
+
 function fromGooglePoint({ latitude, longitude }) {
   return { lat: latitude, lon: longitude }
 }
@@ -33,12 +38,22 @@ function fromGoogleCamera({ center, zoom, heading, pitch }) {
 
 /**
  * The app's MapView on Google Maps. It only shows a camera in a mode: the gestures are the app's.
+ * Its logo stays above the `coveredPt` at its foot.
  * Its ref has `setCamera(camera)`, `getCamera()` and `pointAt({x, y})`. The last two resolve with
  * null while the map can't answer.
  */
-export default function GoogleMapView({ ref, initialCamera, mode, showsBuildings, onReady }) {
+export default function GoogleMapView({
+  ref,
+  initialCamera,
+  mode,
+  coveredPt,
+  showsBuildings,
+  onReady,
+}) {
   const nativeMap = useRef(null)
   const isReady = useRef(false)
+  // Android crashes when it is given padding between its layout and being ready.
+  const [takesPadding, setTakesPadding] = useState(false)
   const wantedCamera = useRef(initialCamera)
 
   useImperativeHandle(ref, () => {
@@ -59,6 +74,7 @@ export default function GoogleMapView({ ref, initialCamera, mode, showsBuildings
   // This fires again when Android reattaches the map, which has missed any move made meanwhile.
   function handleMapReady() {
     isReady.current = true
+    setTakesPadding(true)
     nativeMap.current.setCamera(toGoogleCamera(wantedCamera.current))
     onReady()
   }
@@ -72,6 +88,7 @@ export default function GoogleMapView({ ref, initialCamera, mode, showsBuildings
       style={StyleSheet.absoluteFill}
       provider={PROVIDER_GOOGLE}
       mapType={MAP_TYPES[mode]}
+      mapPadding={takesPadding ? paddingFor(coveredPt) : undefined}
       customMapStyle={QUIET_STYLE}
       // Shadows would vanish on a dark map.
       userInterfaceStyle='light'

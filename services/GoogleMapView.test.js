@@ -58,6 +58,17 @@ describe('the key', () => {
 })
 
 describe('what it asks of react-native-maps', () => {
+  test('padding that raises the logo and keeps the centre', () => {
+    renderMap({ coveredPt: 190 })
+    becomeReady()
+    expect(nativeProps().mapPadding).toMatchObject({ top: 190, bottom: 190 })
+  })
+
+  test('no padding before the map is ready', () => {
+    renderMap({ coveredPt: 190 })
+    expect(nativeProps().mapPadding).toBeUndefined()
+  })
+
   test('Google as the provider', () => {
     renderMap()
     expect(nativeProps().provider).toBe('google')

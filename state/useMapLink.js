@@ -10,7 +10,7 @@ const MAP_REST_MS = 200
  * Keeps a MapView on the app's camera, and at rest asks it what it really shows.
  * @returns the `mapRef` and `onReady` to give to the MapView
  */
-export function useMapLink() {
+export function useMapLink(coveredPt) {
   const rig = useCameraRig()
   const mapRef = useRef(null)
   const matchAtRest = useDebouncedCallback(() => matchMap(rig, mapRef.current), MAP_REST_MS)
@@ -20,6 +20,10 @@ export function useMapLink() {
     matchAtRest()
   }, [rig, matchAtRest])
   useEffect(() => rig.subscribe(showView), [rig, showView])
+  // Google may change its lens when a part of the map is covered.
+  useEffect(() => {
+    matchAtRest()
+  }, [coveredPt, matchAtRest])
 
   return { mapRef, onReady: showView }
 }

@@ -2,10 +2,13 @@
 
 import { screen } from '@testing-library/react-native'
 import { getWarnings } from 'react-native-css-interop/test'
+import { useSafeAreaFrame } from 'react-native-safe-area-context'
+import { BERLIN } from '../dev/location.fake'
 import { TOWER } from './support/drawing'
 import { longPressMap } from './support/gestures'
 import { applyClasses, layOut } from './support/phoneLayout'
-import { press, typeInto } from './support/renderApp'
+import { readOverlay } from './support/pixels'
+import { press, renderApp, typeInto } from './support/renderApp'
 import { climbToFloor, openReport, renderParis } from './support/report'
 
 const SMALL_PHONE = { width: 320, height: 568, textScale: 1.3 }
@@ -48,13 +51,13 @@ const WAYS_TO = {
   'adding an area': () => pressInTurn('Settings', 'Areas', 'Add an area'),
 }
 
-beforeEach(async () => {
-  applyClasses()
-  await renderParis({ owns: 'lifetime', stored: { structures: [TOWER] } })
-})
+const openAsPro = () => renderParis({ owns: 'lifetime', stored: { structures: [TOWER] } })
+
+beforeEach(applyClasses)
 
 // On a phone, a child that may grow also stretches a parent that should only fit its content.
 test.each(Object.keys(WAYS_TO))('%s is styled and laid out as in a browser', async (name) => {
+  await openAsPro()
   await WAYS_TO[name]()
   expect(getWarnings()).toEqual(new Map())
   const browserSizes = await sizesOn({ ...SMALL_PHONE, isLikeBrowser: true })
@@ -62,6 +65,7 @@ test.each(Object.keys(WAYS_TO))('%s is styled and laid out as in a browser', asy
 })
 
 test('what a sheet hides is never collapsed, which would detach its views', async () => {
+  await openAsPro()
   const mayBeHidden = ({ props }) => props['aria-hidden'] === false
   const screens = findViews(mayBeHidden)
   await press('Layers')
@@ -69,6 +73,50 @@ test('what a sheet hides is never collapsed, which would detach its views', asyn
   expect(new Set(flags)).toEqual(new Set([false]))
 })
 
-test('what lies on the ground is drawn in sRGB, which leaves a heat map’s hours as they are', () => {
+test('what lies on the ground is drawn in sRGB, which leaves a heat map’s hours as they are', async () => {
+  await openAsPro()
   expect(screen.getByTestId('shadow-canvas')).toHaveProp('colorSpace', 'srgb')
+})
+
+test('the whole of a pin’s target has a background, without which Android taps the map', async () => {
+  await openAsPro()
+  await savePlace()
+  expect(screen.getByRole('button', { name: /Balcony/ })).toHaveStyle({
+    backgroundColor: '#00000001',
+  })
+})
+
+describe('under the open report', () => {
+  // The map that tests are given, over the dock.
+  const PHONE = { width: 390, height: 806 }
+  const LOGO = /^Stand-in map$/
+
+  async function boxOf(pattern) {
+    const boxes = await layOut(PHONE)
+    return boxes.findLast(({ text }) => pattern.test(text))
+  }
+
+  beforeEach(async () => {
+    useSafeAreaFrame.mockReturnValue(PHONE)
+    await renderApp({ at: BERLIN, now: '2027-06-21T00:30:00+02:00' })
+    await openReport()
+  })
+
+  test.each([
+    ['the map’s logo', LOGO],
+    ['the data credit', /^© OpenStreetMap/],
+  ])('%s stays just above the sheet', async (_, pattern) => {
+    const sheet = (await layOut(PHONE)).find(({ view }) => view.props.role === 'dialog')
+    const { top, height } = await boxOf(pattern)
+    const gapPt = sheet.top - (top + height)
+    expect(gapPt).toBeGreaterThanOrEqual(0)
+    expect(gapPt).toBeLessThan(24)
+  })
+
+  test('the night does not dim the logo', async () => {
+    const canvas = (await layOut(PHONE)).find(({ view }) => view.props.testID === 'shadow-canvas')
+    const y = (await boxOf(LOGO)).top - canvas.top
+    const overlayAt = readOverlay()
+    expect([40, 120].map((x) => overlayAt({ x, y }) === 'nothing')).toEqual([true, false])
+  })
 })

@@ -4,6 +4,7 @@ import { useCamera, useCameraRig } from '../../state/useCamera'
 import { useMapLink } from '../../state/useMapLink'
 import { useScene } from '../../state/useScene'
 import { useServices } from '../../state/useServices'
+import { useCoveredPt } from './useCoveredPt'
 
 /** The handed-in MapView, which shows the app's camera and takes no touches of its own. */
 function BaseMap() {
@@ -12,7 +13,8 @@ function BaseMap() {
   const { centerCoverage } = useScene()
   const rig = useCameraRig()
   const [initialCamera] = useState(() => rig.getView().camera)
-  const { mapRef, onReady } = useMapLink()
+  const coveredPt = useCoveredPt()
+  const { mapRef, onReady } = useMapLink(coveredPt)
 
   return (
     <View aria-hidden pointerEvents='none' className='absolute inset-0'>
@@ -20,6 +22,7 @@ function BaseMap() {
         ref={mapRef}
         initialCamera={initialCamera}
         mode={mode}
+        coveredPt={coveredPt}
         // Google's buildings have other heights than ours, so they stand only where we have none.
         showsBuildings={centerCoverage === 'none'}
         onReady={onReady}

@@ -5,16 +5,17 @@ import { useLiveValue } from '../../state/useLiveView'
 import { groundMatrixOf } from '../../utils/camera/Ground'
 import { farEdgeYOf } from '../../utils/camera/Projection'
 import { createLocalFrame } from '../../utils/geo/LocalFrame'
+import { useCoveredPt } from './useCoveredPt'
 
 // Google's terms forbid covering or dimming its logo, in the map's bottom left corner.
 const LOGO_CORNER = { widthPt: 84, heightPt: 34, radiusPt: 12 }
 
 /** The logo's corner, which reaches past the map's edges so that only its inner corner is round. */
-function logoCornerOf({ viewport }) {
+function logoCornerAbove(bottomPt) {
   const { widthPt, heightPt, radiusPt } = LOGO_CORNER
   const rect = {
     x: -radiusPt,
-    y: viewport.heightPt - heightPt,
+    y: bottomPt - heightPt,
     width: widthPt + radiusPt,
     height: heightPt + radiusPt,
   }
@@ -35,7 +36,10 @@ export default function GroundCanvas({ origin: { lat, lon }, tint, testID, child
   const matrix = useLiveValue(
     useCallback(({ camera, viewport }) => groundMatrixOf(camera, viewport, frame), [frame])
   )
-  const logoCorner = useLiveValue(logoCornerOf)
+  const coveredPt = useCoveredPt()
+  const logoCorner = useLiveValue(
+    useCallback(({ viewport }) => logoCornerAbove(viewport.heightPt - coveredPt), [coveredPt])
+  )
   const groundRect = useLiveValue(groundRectOf)
 
   return (

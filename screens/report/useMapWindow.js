@@ -11,8 +11,9 @@ const ROOM_FACTOR = 1.6
 
 /**
  * The strip of map between the badge and the open report.
- * @returns `{liftPt, zoomToShow(distanceM)}`: how far the map must slide up for its centre to be in
- *   the middle of the strip, and a way to fit in what lies at a distance from that centre.
+ * @returns `{liftPt, belowPt, zoomToShow(distanceM)}`: how far the map must slide up for its centre
+ *   to be in the middle of the strip, how much of it is below the strip until it does, and a way to
+ *   fit in what lies at a distance from that centre.
  */
 export function useMapWindow() {
   const frame = useSafeAreaFrame()
@@ -28,5 +29,9 @@ export function useMapWindow() {
     flyTo({ ...camera, zoom: camera.zoom + Math.log2((radiusPt * metresPerPoint) / radiusM) })
   }
 
-  return { liftPt: viewport.heightPt / 2 - middlePt, zoomToShow }
+  return {
+    liftPt: viewport.heightPt / 2 - middlePt,
+    belowPt: viewport.heightPt - middlePt - radiusPt,
+    zoomToShow,
+  }
 }

@@ -4,7 +4,8 @@ import { screen } from '@testing-library/react-native'
 import { execFileSync } from 'node:child_process'
 import { Platform, StyleSheet } from 'react-native'
 import { registerCSS, setupAllComponents } from 'react-native-css-interop/test'
-import * as yoga from 'yoga-layout/load'
+
+const yoga = require('yoga-layout/load')
 
 // A text's size is a guess from its length, in multiples of its font size.
 const LETTER_WIDTH = 0.52
@@ -58,6 +59,12 @@ function setStyle(node, style) {
   }
 }
 
+/** How far down Reanimated has moved a view. */
+function slideOf({ props }) {
+  const transform = props.jestAnimatedStyle?.value.transform ?? []
+  return transform.find((step) => 'translateY' in step)?.translateY ?? 0
+}
+
 function textOf(view) {
   return typeof view === 'string' ? view : (view.children ?? []).map(textOf).join('')
 }
@@ -97,7 +104,12 @@ export async function layOut({ width, height, textScale = 1, isLikeBrowser = fal
 
   function boxesOf({ view, node, children }, parentTopPt) {
     const layout = node.getComputedLayout()
-    const box = { ...layout, view, text: textOf(view), top: parentTopPt + layout.top }
+    const box = {
+      ...layout,
+      view,
+      text: textOf(view),
+      top: parentTopPt + layout.top + slideOf(view),
+    }
     return [box, ...children.flatMap((child) => boxesOf(child, box.top))]
   }
 
