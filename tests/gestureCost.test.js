@@ -1,5 +1,6 @@
 // What a scrub and a pan may cost, in renders and in Skia objects.
 
+import { Skia } from '@shopify/react-native-skia'
 import { screen } from '@testing-library/react-native'
 import PlacePin from '../components/places/PlacePin'
 import HourLabels from '../components/time/HourLabels'
@@ -14,6 +15,7 @@ import DaylightReadout from '../screens/time/DaylightReadout'
 import NowButton from '../screens/time/NowButton'
 import { boxCaster } from './support/casters'
 import { panMap } from './support/gestures'
+import { chooseLayers } from './support/heat'
 import { makePlaces } from './support/places'
 import { renderApp } from './support/renderApp'
 import { dragTimelineLeft } from './support/viewedTime'
@@ -31,7 +33,22 @@ async function renderedDuring(action, components) {
     .map(({ name }) => name)
 }
 
+/** Gives a function that counts the meshes and images made from now on and not disposed of. */
+function watchSkia() {
+  const makers = [jest.spyOn(Skia, 'MakeVertices'), jest.spyOn(Skia.Image, 'MakeImage')]
+  return () =>
+    makers.flatMap(({ mock }) => mock.results).filter(({ value }) => !value.ref.isDeleted()).length
+}
+
 const scrubAnHour = () => dragTimelineLeft(60)
+
+/** Each pan goes far enough to load another scene. */
+async function wanderAndReturn() {
+  for (const sign of [1, -1]) {
+    await dragTimelineLeft(sign * 60)
+    await panMap({ x: sign * 1000 })
+  }
+}
 
 test('not even the first scrub re-renders the map or its controls', async () => {
   const parts = [MapScreen, MapLayers, FakeMapView, MapControls, MapToolbar, DaylightReadout]
@@ -62,3 +79,18 @@ test('a pan that comes to rest re-renders no toolbar, hour label or pin', async 
 
   expect(await renderedDuring(() => panMap({ x: 40 }), parts)).toEqual([])
 })
+
+test.each(['2D', '3D', 'Hours of sun'])(
+  'scrubbing and panning in %s leave no Skia mesh or image behind',
+  async (layer) => {
+    await renderApp({ casters: [MAST], owns: 'lifetime' })
+    await chooseLayers(layer)
+    const countHeld = watchSkia()
+    await wanderAndReturn()
+    const heldAtFirst = countHeld()
+
+    await wanderAndReturn()
+
+    expect(countHeld()).toBe(heldAtFirst)
+  }
+)

@@ -36,6 +36,7 @@ async function openApp({
   locale = 'en-GB',
   choices = {},
   pixelRatio = 1,
+  url = APP_URL,
   prepare,
 } = {}) {
   const browser = await chromium.launch({
@@ -55,7 +56,7 @@ async function openApp({
     JSON.stringify({ clock: 'summer', ...choices })
   )
   await prepare?.(page)
-  await page.goto(APP_URL, { timeout: LOAD_LIMIT_MS })
+  await page.goto(url, { timeout: LOAD_LIMIT_MS })
 
   return {
     page,
