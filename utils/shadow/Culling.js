@@ -51,11 +51,15 @@ export function createCuller(scene, view, { minSizeM = 0 } = {}) {
     heightM >= minSizeM || maxX - minX >= minSizeM || maxY - minY >= minSizeM
   const inView = prismsIn(scene.groups, view).filter(isLargeEnough)
   const ranked = rankByReach(scene.groups, view)
+  // Shadows come from the sun's side, so each sun need look at only half of the groups.
+  const westward = ranked.filter(({ group }) => group.minX <= view.maxX)
+  const eastward = ranked.filter(({ group }) => group.maxX >= view.minX)
 
   return (shadow) => {
     const reachesView = createReachTest(view, shadow)
     const found = inView.slice()
-    for (const { group, firstRatio, outside } of ranked) {
+    const sunward = shadow.x > 0 ? westward : eastward
+    for (const { group, firstRatio, outside } of sunward) {
       if (firstRatio > shadow.ratio) break
       if (!reachesView(group)) continue
       for (const prism of outside) {
