@@ -15,7 +15,7 @@ import { heatRamp, mapColors } from '../theme'
 const SMOOTHING = [1 / 3, 1 / 3]
 
 // Hours are smoothed first and coloured after, so every colour on the map is one of the legend's.
-const COLOR_BY_HOURS = Skia.RuntimeEffect.Make(`
+const COLOR_BY_HOURS = `
   const int LAST_STOP = ${heatRamp.length - 1};
   uniform shader atlas;
   uniform half4 ramp[LAST_STOP + 1];
@@ -31,8 +31,11 @@ const COLOR_BY_HOURS = Skia.RuntimeEffect.Make(`
     half4 hatch = hatchColor * half(1.0 - smoothstep(0.02, 0.1, fromStripe));
     return mix(heat, hatch, smoothstep(0.45, 0.55, cell.g));
   }
-`)
+`
 const PALETTE = [...heatRamp, mapColors.hatch].flatMap((color) => [...Skia.Color(color)])
+
+// Compiled for the first heat map, so that it costs a launch nothing.
+let colorByHours = null
 
 /** A paint that colours a mesh from the heat map's atlas. */
 function heatPaintOf(heatMap) {
@@ -42,7 +45,8 @@ function heatPaintOf(heatMap) {
   const data = Skia.Data.fromBytes(pixels)
   const image = Skia.Image.MakeImage(format, data, pixels.length / height)
   const smoothed = image.makeShaderCubic(TileMode.Clamp, TileMode.Clamp, ...SMOOTHING)
-  const colored = COLOR_BY_HOURS.makeShaderWithChildren(PALETTE, [smoothed])
+  colorByHours ??= Skia.RuntimeEffect.Make(COLOR_BY_HOURS)
+  const colored = colorByHours.makeShaderWithChildren(PALETTE, [smoothed])
   const paint = Skia.Paint()
   paint.setShader(colored)
   // The paint keeps what it needs of these.
