@@ -4,7 +4,7 @@ export default {
   cancel: 'Annuler',
   close: 'Fermer',
   delete: 'Supprimer',
-  deleted: 'Lieu « {{name}} » supprimé',
+  deleted: 'Vous avez supprimé « {{name}} »',
   deleteNamed: 'Supprimer {{name}}',
   discard: 'Abandonner',
   discardTyped: 'Abandonner votre saisie ?',
