@@ -42,17 +42,13 @@ const minutesHeard = (onScrub) =>
 
 test('each minute is reported while the finger is still down', async () => {
   const { scrubber, onScrub } = await renderScrubber()
-
   await dragMinuteByMinute(scrubber, 3)
-
   expect(minutesHeard(onScrub)).toEqual([0, 1, 2, 3])
 })
 
 test('a busy JS thread hears only the latest minute', async () => {
   const { scrubber, onScrub } = await renderScrubber()
-
   await whileJsIsBusy(() => dragMinuteByMinute(scrubber, 30))
-
   expect(minutesHeard(onScrub)).toEqual([30])
 })
 
@@ -62,20 +58,16 @@ test('nothing is reported after momentum is interrupted', async () => {
   scrubber.position.set(withDecay({ velocity: 500, velocityFactor: MINUTE_MS }, scrubber.release))
   await runFor(5 * FRAME_MS)
   const heardBefore = minutesHeard(onScrub)
-
   interrupt()
   await runFor(2000)
-
   expect(heardBefore).not.toEqual([])
   expect(minutesHeard(onScrub)).toEqual(heardBefore)
 })
 
 test('the position follows a new instant without reporting the minutes on the way', async () => {
   const { scrubber, onScrub, setInstant } = await renderScrubber()
-
   setInstant(NOON + HOUR_MS)
   await runFor(1000)
-
   expect(scrubber.position.get()).toBe(NOON + HOUR_MS)
   expect(onScrub).not.toHaveBeenCalled()
 })
@@ -83,16 +75,13 @@ test('the position follows a new instant without reporting the minutes on the wa
 test('a late instant from React does not pull the position from under the finger', async () => {
   const { scrubber, setInstant } = await renderScrubber()
   await dragMinuteByMinute(scrubber, 5)
-
   setInstant(NOON + MINUTE_MS)
   await runFor(1000)
-
   expect(scrubber.position.get()).toBe(NOON + 5 * MINUTE_MS)
 })
 
 test('long jobs are asked to wait for as long as the position is held', async () => {
   const { scrubber, activity } = await renderScrubber()
-
   scrubber.hold()
   await runFor(FRAME_MS)
   expect(activity.isActive()).toBe(true)

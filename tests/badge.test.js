@@ -2,10 +2,9 @@ import { readBadge } from './support/badge'
 import { boxCaster } from './support/casters'
 import { pinchMap } from './support/gestures'
 import { BALCONY, blockToTheSouth, houseOverTheSpot, LOW_BLOCK } from './support/parisBalcony'
+import { TROMSO } from './support/places'
 import { readSunnyStrip, renderParis } from './support/report'
 import { dragTimelineLeft } from './support/viewedTime'
-
-const TROMSO = { lat: 69.6492, lon: 18.9553 }
 
 test.each([
   ['03:00', 'Sun down', 'sun at 10:39'],

@@ -53,30 +53,25 @@ async function wanderAndReturn() {
 test('not even the first scrub re-renders the map or its controls', async () => {
   const parts = [MapScreen, MapLayers, FakeMapView, MapControls, MapToolbar, DaylightReadout]
   await renderApp({ casters: [MAST] })
-
   expect(await renderedDuring(scrubAnHour, parts)).toEqual([])
 })
 
 test('once the map has left the present, a scrub re-renders neither Now nor the tip', async () => {
   await renderApp({ casters: [MAST] })
   await scrubAnHour()
-
   expect(await renderedDuring(scrubAnHour, [NowButton, TipBanner])).toEqual([])
 })
 
 test('a scrub leaves the sunrise arrow’s label as it is', async () => {
   await renderApp({ casters: [MAST] })
   const { props } = screen.getByLabelText(/^Sunrise direction/)
-
   await scrubAnHour()
-
   expect(screen.getByLabelText(/^Sunrise direction/).props === props).toBe(true)
 })
 
 test('a pan that comes to rest re-renders no toolbar, hour label or pin', async () => {
   const parts = [MapScreen, MapToolbar, HourLabels.type, PlacePin]
   await renderApp({ casters: [MAST], stored: { places: makePlaces(1, BERLIN) } })
-
   expect(await renderedDuring(() => panMap({ x: 40 }), parts)).toEqual([])
 })
 

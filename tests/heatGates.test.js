@@ -1,10 +1,9 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native'
+import { fireEvent, screen, within } from '@testing-library/react-native'
 import { panMap } from './support/gestures'
 import { chooseLayers, queryHeatMap, renderTown, ROOF, runPreview, tapGround } from './support/heat'
+import { buyPro, endSubscription, queryUpgradeSheet } from './support/plan'
 import { press, relaunch, settle } from './support/renderApp'
 import { readStored } from './support/stored'
-
-const queryUpgradeSheet = () => screen.queryByRole('heading', { name: 'Shadehour Pro' })
 
 async function isPreviewSpent({ storage }) {
   return (await readStored(storage, 'entitlement')).hoursPreviewUsed
@@ -93,18 +92,15 @@ describe('annual sunlight', () => {
     await renderTown()
     await press('Layers')
     await press('Annual', 'radio')
-    await press(/^Subscribe/)
-    await press('Continue')
+    await buyPro()
     await press('See the map')
     expect(screen.getByText('2027 · daily average')).toBeOnTheScreen()
   })
 
   test('stops following the map when Pro ends', async () => {
-    const { billing, clock } = await renderTown({ owns: 'subscription' })
+    const services = await renderTown({ owns: 'subscription' })
     await chooseLayers('Annual')
-    await billing.expireSubscription()
-    act(() => clock.set(clock.now() + 1000))
-    await settle()
+    await endSubscription(services)
     await panMap({ x: 30 })
     expect(screen.getByText('The map has moved')).toBeOnTheScreen()
   })

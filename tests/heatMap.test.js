@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 import { BERLIN } from '../dev/location.fake'
 import { boxCaster, boxCorners } from './support/casters'
@@ -16,6 +16,7 @@ import {
 import { screenPositionOf } from './support/pinhole'
 import { pixelsOf, readOverlay } from './support/pixels'
 import { press, settle } from './support/renderApp'
+import { adjust, dragTimelineLeft } from './support/viewedTime'
 
 const PRO = { owns: 'lifetime' }
 // The block then shades the 160 m to its north all day.
@@ -136,7 +137,7 @@ describe('the ranges', () => {
     await renderTown({ ...PRO, ...MIDWINTER })
     await chooseLayers('Hours of sun', 'Now to sunset')
     await tapGround(ROOF)
-    await drag('timeline', { x: -60 })
+    await dragTimelineLeft(60)
     // The sun sets at 15:54, before the middle of the step from 15:50.
     expect(screen.getByText('Tue 21 Dec · 13:00–sunset')).toBeOnTheScreen()
     expect(screen.getByText('2.8 h of sun')).toBeOnTheScreen()
@@ -165,9 +166,10 @@ describe('the ranges', () => {
     await renderTown()
     await chooseLayers('Hours of sun', 'Between two times')
     await press('Layers')
-    const laterTime = screen.getByRole('adjustable', { name: 'To' })
-    fireEvent(laterTime, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } })
-    expect(laterTime).toHaveAccessibilityValue({ text: '17:30' })
+    await adjust('To', 'increment')
+    expect(screen.getByRole('adjustable', { name: 'To' })).toHaveAccessibilityValue({
+      text: '17:30',
+    })
   })
 })
 

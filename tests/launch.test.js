@@ -5,26 +5,19 @@ import { TEST_AREA } from '../dev/TestArea'
 import { takeConsoleComplaints } from './support/cleanConsole'
 import { longPressMap } from './support/gestures'
 import { pressSystemBack } from './support/phone'
-import { press, relaunch, renderApp, settle } from './support/renderApp'
+import { LYON, makePlaces, TROMSO } from './support/places'
+import { centerAfterFlight, press, relaunch, renderApp, settle } from './support/renderApp'
 import { openReport } from './support/report'
-import { readStored } from './support/stored'
 import { dragTimelineLeft } from './support/viewedTime'
 
 const LOCATION_OFF = 'Location off – search or pan to a place'
 const TIMELINE_TIP = 'Drag the timeline to watch the shadows turn'
-const LYON = { lat: 45.764, lon: 4.8357 }
 const LYON_VIEW = { centerLat: LYON.lat, centerLon: LYON.lon, zoom: 17 }
-const FLIGHT_MS = 4000
-
-async function viewedLatitude({ storage }) {
-  await settle(FLIGHT_MS)
-  return (await readStored(storage, 'viewState')).centerLat
-}
 
 describe('location', () => {
   test('a first launch centres on the user', async () => {
     const services = await renderApp({ at: LYON })
-    expect(await viewedLatitude(services)).toBeCloseTo(LYON.lat, 5)
+    expect(await centerAfterFlight(services)).toEqual(LYON)
   })
 
   test('a refusal shows the banner', async () => {
@@ -34,7 +27,7 @@ describe('location', () => {
 
   test('a refusal keeps the last viewed point', async () => {
     const services = await renderApp({ at: 'denied', stored: { viewState: LYON_VIEW } })
-    expect(await viewedLatitude(services)).toBeCloseTo(LYON.lat, 5)
+    expect(await centerAfterFlight(services)).toEqual(LYON)
   })
 
   test('no fix is told apart from a refusal', async () => {
@@ -44,13 +37,13 @@ describe('location', () => {
 
   test('a later launch returns to the last viewed point, not to the user', async () => {
     const services = await renderApp({ at: BERLIN, stored: { viewState: LYON_VIEW } })
-    expect(await viewedLatitude(services)).toBeCloseTo(LYON.lat, 5)
+    expect(await centerAfterFlight(services)).toEqual(LYON)
   })
 
   test('the locate button flies to the user', async () => {
     const services = await renderApp({ casters: [], stored: { viewState: LYON_VIEW } })
     await press('Go to my location')
-    expect(await viewedLatitude(services)).toBeCloseTo(BERLIN.lat, 5)
+    expect(await centerAfterFlight(services)).toEqual(BERLIN)
   })
 
   test('after a refusal, the locate button says where to allow it', async () => {
@@ -66,7 +59,7 @@ describe('location', () => {
     await press(/No building data here/)
     await press(/^Helsinki/)
     await settle(10_000)
-    expect(await viewedLatitude(services)).toBeCloseTo(60.17, 1)
+    expect((await centerAfterFlight(services)).lat).toBeCloseTo(60.17, 1)
   })
 })
 
@@ -75,7 +68,7 @@ describe('banners', () => {
     await renderApp({ at: 'denied' })
     await press(/Location off/)
     await press(/^Berlin/)
-    await settle(FLIGHT_MS)
+    await settle(3000)
     expect(screen.getByText(/^In (sun|shade)/)).toBeOnTheScreen()
   })
 
@@ -135,7 +128,7 @@ describe('at night', () => {
   })
 
   test('a polar night offers no daylight', async () => {
-    await renderApp({ now: '2027-12-21T20:00:00+01:00', at: { lat: 69.65, lon: 18.96 } })
+    await renderApp({ now: '2027-12-21T20:00:00+01:00', at: TROMSO })
     expect(screen.queryByRole('button', { name: 'See today’s daylight' })).toBeNull()
   })
 })
@@ -154,19 +147,11 @@ test('after a crash there is a way back, with the places intact', async () => {
     if (isBroken) throw new Error('The map failed')
     return <FakeMapView {...props} />
   }
-  const balcony = {
-    id: '1',
-    name: 'Balcony',
-    ...LYON,
-    address: 'Lyon',
-    timeZone: null,
-    createdAt: '2027-01-01T00:00:00.000Z',
-  }
-  await renderApp({ at: LYON, MapView: FailingMapView, stored: { places: [balcony] } })
+  await renderApp({ at: LYON, MapView: FailingMapView, stored: { places: makePlaces(1) } })
   expect(takeConsoleComplaints()).toEqual([expect.stringContaining('The map failed')])
 
   isBroken = false
   await press('Back to the map')
   await press('Places')
-  expect(screen.getByText('Balcony')).toBeOnTheScreen()
+  expect(screen.getByText('Place 1')).toBeOnTheScreen()
 })

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 import { BERLIN } from '../dev/location.fake'
 import { DAY_MS, HOUR_MS } from '../utils/time/Minutes'
 import { boxCaster } from './support/casters'
@@ -6,44 +6,28 @@ import {
   drawOutline,
   IN_SHADOW,
   overlayAt,
+  renderSite,
   SITE,
   SITE_CORNERS,
-  SOLAR_NOON,
   TOWER,
 } from './support/drawing'
-import { setAppState } from './support/phone'
-import { press, renderApp, settle } from './support/renderApp'
+import { buyPro, endSubscription, queryUpgradeSheet, returnToApp } from './support/plan'
+import { press, setOnline, settle } from './support/renderApp'
 import { readStored } from './support/stored'
 
-const launch = (options) =>
-  renderApp({ owns: 'subscription', now: SOLAR_NOON, casters: [], ...options })
+const renderSubscribed = (options) => renderSite({ owns: 'subscription', ...options })
 
 const isPro = () =>
   screen.getByRole('button', { name: 'Draw' }).props.accessibilityHint !== 'Needs Shadehour Pro'
-
-async function returnToApp() {
-  await setAppState('active')
-  await settle()
-}
 
 async function returnAfter(durationMs) {
   jest.setSystemTime(Date.now() + durationMs)
   await returnToApp()
 }
 
-async function setOnline({ network }, isOnline) {
-  act(() => network.setOnline(isOnline))
-  await settle()
-}
-
-async function downgrade({ billing }) {
-  await billing.expireSubscription()
-  await returnToApp()
-}
-
 describe('verifying', () => {
   test('a refund ends Pro on the return to the foreground', async () => {
-    const { billing } = await launch()
+    const { billing } = await renderSubscribed()
     await billing.setOwned('none')
     expect(isPro()).toBe(true)
     await returnToApp()
@@ -53,8 +37,8 @@ describe('verifying', () => {
   test.each([
     ['in airplane mode', (services) => setOnline(services, false)],
     ['while the store is unreachable', ({ billing }) => billing.setBehaviour('unavailable')],
-  ])('Pro holds for 7 days %s, and no longer', async (name, cutOff) => {
-    await cutOff(await launch({ owns: 'lifetime' }))
+  ])('Pro holds for 7 days %s, and no longer', async (_, cutOff) => {
+    await cutOff(await renderSite({ owns: 'lifetime' }))
     await returnAfter(7 * DAY_MS - HOUR_MS)
     expect(isPro()).toBe(true)
     await returnAfter(HOUR_MS)
@@ -62,7 +46,7 @@ describe('verifying', () => {
   })
 
   test('a store that never answers does not stretch the 7 days', async () => {
-    const { billing } = await launch()
+    const { billing } = await renderSubscribed()
     jest.spyOn(billing, 'currentEntitlement').mockReturnValue(new Promise(() => {}))
     await returnAfter(8 * DAY_MS)
     await settle(5000)
@@ -70,14 +54,14 @@ describe('verifying', () => {
   })
 
   test('a gate says why Pro is paused', async () => {
-    await setOnline(await launch(), false)
+    await setOnline(await renderSubscribed(), false)
     await returnAfter(8 * DAY_MS)
     await press('Draw')
     expect(screen.getByText(/has not confirmed your purchase for 7 days/)).toBeOnTheScreen()
   })
 
   test('reconnecting brings paused Pro back', async () => {
-    const services = await launch()
+    const services = await renderSubscribed()
     await setOnline(services, false)
     await returnAfter(8 * DAY_MS)
     await setOnline(services, true)
@@ -85,7 +69,7 @@ describe('verifying', () => {
   })
 
   test('a subscription ends on time while the app is open', async () => {
-    await launch()
+    await renderSubscribed()
     await returnAfter(365 * DAY_MS - 4000)
     expect(isPro()).toBe(true)
     await settle(3000)
@@ -93,7 +77,7 @@ describe('verifying', () => {
   })
 
   test('a subscription that renews while the app is open goes on', async () => {
-    const { billing } = await launch()
+    const { billing } = await renderSubscribed()
     await returnAfter(365 * DAY_MS - 4000)
     await billing.setOwned('subscription')
     await settle(3000)
@@ -101,7 +85,9 @@ describe('verifying', () => {
   })
 
   test('a spent preview stays spent', async () => {
-    const { storage } = await launch({ stored: { entitlement: { hoursPreviewUsed: true } } })
+    const { storage } = await renderSubscribed({
+      stored: { entitlement: { hoursPreviewUsed: true } },
+    })
     expect(await readStored(storage, 'entitlement')).toMatchObject({
       isPro: true,
       hoursPreviewUsed: true,
@@ -111,25 +97,28 @@ describe('verifying', () => {
 
 describe('after a downgrade', () => {
   async function openListDowngraded() {
-    const services = await launch({ stored: { structures: [TOWER] } })
-    await downgrade(services)
+    const services = await renderSubscribed({ stored: { structures: [TOWER] } })
+    await endSubscription(services)
     await press('Settings')
     await press('Structures')
     return services
   }
 
   test('a drawing casts no shadow', async () => {
-    const services = await launch({ stored: { structures: [TOWER] } })
+    const services = await renderSubscribed({ stored: { structures: [TOWER] } })
     expect(overlayAt(IN_SHADOW)).toBe('shadow')
-    await downgrade(services)
+    await endSubscription(services)
     expect(overlayAt(IN_SHADOW)).toBe('nothing')
   })
 
   test('an eraser erases nothing', async () => {
     const casters = [boxCaster({ center: BERLIN, ...SITE, heightM: 60 })]
-    const services = await launch({ casters, stored: { structures: [{ ...TOWER, heightM: 0 }] } })
+    const services = await renderSubscribed({
+      casters,
+      stored: { structures: [{ ...TOWER, heightM: 0 }] },
+    })
     expect(overlayAt(IN_SHADOW)).toBe('nothing')
-    await downgrade(services)
+    await endSubscription(services)
     expect(overlayAt(IN_SHADOW)).toBe('shadow')
   })
 
@@ -146,7 +135,7 @@ describe('after a downgrade', () => {
   ])('"%s" opens the Upgrade sheet', async (name, role) => {
     await openListDowngraded()
     await press(name, role)
-    expect(screen.getByRole('heading', { name: 'Shadehour Pro' })).toBeOnTheScreen()
+    expect(queryUpgradeSheet()).toBeOnTheScreen()
   })
 
   test('a structure can still be deleted', async () => {
@@ -163,13 +152,12 @@ describe('after a downgrade', () => {
   })
 
   test('a drawing under way is saved only by buying again', async () => {
-    const services = await launch()
+    const services = await renderSubscribed()
     await drawOutline(SITE_CORNERS, '60')
-    await downgrade(services)
+    await endSubscription(services)
     await press('Save')
     expect(await readStored(services.storage, 'structures')).toBeUndefined()
-    await press(/^Subscribe/)
-    await press('Continue')
+    await buyPro()
     expect(await readStored(services.storage, 'structures')).toMatchObject([{ heightM: 60 }])
   })
 })
@@ -180,19 +168,19 @@ describe('Settings', () => {
     ['lifetime', 'Pro, lifetime'],
     ['subscription', /^Paid until .*20 Jun 2028/],
   ])('shows the plan of a user who owns %s', async (owns, text) => {
-    await launch({ owns })
+    await renderSite({ owns })
     await press('Settings')
     expect(screen.getByText(text)).toBeOnTheScreen()
   })
 
   test('says when a subscription ended', async () => {
-    await downgrade(await launch())
+    await endSubscription(await renderSubscribed())
     await press('Settings')
     expect(screen.getByText(/^Your subscription ended on .*21 Jun 2027/)).toBeOnTheScreen()
   })
 
   test('restores a purchase', async () => {
-    const { billing } = await launch({ owns: 'none' })
+    const { billing } = await renderSite({ owns: 'none' })
     await billing.setOwned('lifetime')
     await press('Settings')
     await press('Restore purchases')
@@ -200,7 +188,7 @@ describe('Settings', () => {
   })
 
   test('keeps Pro when a restore can’t reach the store', async () => {
-    const { billing } = await launch({ owns: 'lifetime' })
+    const { billing } = await renderSite({ owns: 'lifetime' })
     billing.setBehaviour('unavailable')
     await press('Settings')
     await press('Restore purchases')

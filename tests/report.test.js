@@ -4,6 +4,7 @@ import { readBadge } from './support/badge'
 import { TOWER } from './support/drawing'
 import { queryHeatMap, renderTown, ROOF, runPreview, tapGround } from './support/heat'
 import { blockToTheSouth, houseOverTheSpot, LOW_BLOCK } from './support/parisBalcony'
+import { buyPro } from './support/plan'
 import { press, renderApp, settle } from './support/renderApp'
 import { getTotal, markAt, openReport, renderParis } from './support/report'
 import { readClock } from './support/viewedTime'
@@ -106,8 +107,7 @@ describe('a free user meets the Upgrade sheet', () => {
   test('and after buying is on the first floor', async () => {
     await reportOn()
     await press('Floor', 'radio')
-    await press(/^Subscribe/)
-    await press('Continue')
+    await buyPro()
     expect(screen.getByText('Floor 1 · 3 m')).toBeOnTheScreen()
   })
 })

@@ -1,8 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
 import { readBadge } from './support/badge'
 import { panMap } from './support/gestures'
 import { blockToTheSouth, houseOverTheSpot } from './support/parisBalcony'
-import { press, settle, typeInto } from './support/renderApp'
+import { endSubscription } from './support/plan'
+import { press, pressInTurn, settle, typeInto } from './support/renderApp'
 import {
   climbToFloor,
   getTotal,
@@ -57,10 +58,8 @@ describe('a floor', () => {
   })
 
   test('is given up when Pro ends', async () => {
-    const { billing, clock } = await reportOnFloor(3)
-    await billing.expireSubscription()
-    act(() => clock.set(clock.now()))
-    await settle()
+    const services = await reportOnFloor(3)
+    await endSubscription(services)
     expect(getTotal()).toHaveTextContent('0.0 h')
   })
 })
@@ -109,10 +108,15 @@ describe('an estimated height', () => {
     expect(screen.getByTestId('total-if-higher')).toHaveTextContent('0.0 h')
   })
 
-  test('once corrected gives a new total, and no more warning', async () => {
+  test('once corrected gives a new total', async () => {
     await reportOnFloor(3, { casters })
     await correctHeightTo('12')
     expect(getTotal()).toHaveTextContent('7.1 h')
+  })
+
+  test('once corrected brings no more warning', async () => {
+    await reportOnFloor(3, { casters })
+    await correctHeightTo('12')
     expect(screen.queryByText(/estimated/)).toBeNull()
   })
 
@@ -141,16 +145,14 @@ describe('an estimated height', () => {
   test('comes back when its correction is deleted from the structures', async () => {
     await reportOnFloor(3, { casters })
     await correctHeightTo('18')
-    for (const name of [
+    await pressInTurn(
       'Close',
       'Settings',
       'Structures',
       /^Delete Height correction/,
       'Back',
-      'Back',
-    ]) {
-      await press(name)
-    }
+      'Back'
+    )
     expect(readBadge().light).toBe('In sun · 10 m')
   })
 })

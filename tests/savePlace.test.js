@@ -1,26 +1,24 @@
-import { act, fireEvent, screen } from '@testing-library/react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
 import { createFakeGeocoder } from '../dev/geocoder.fake'
 import { longPressMap } from './support/gestures'
-import { LYON, makePlaces, savePlace } from './support/places'
-import { press, relaunch, renderApp, settle, typeInto } from './support/renderApp'
-import { readStored } from './support/stored'
+import { LYON, makePlaces, savePlace, storedNames, storedPlaces } from './support/places'
+import { buyPro, queryUpgradeSheet } from './support/plan'
+import { press, relaunch, renderApp, setOnline, settle, typeInto } from './support/renderApp'
 
 const OFFLINE = 'Offline – try again later'
 
-const startInLyon = (options) => renderApp({ at: LYON, ...options })
-const storedPlaces = async ({ storage }) => (await readStored(storage, 'places')) ?? []
-const storedNames = async (services) => (await storedPlaces(services)).map(({ name }) => name)
+const renderLyon = (options) => renderApp({ at: LYON, ...options })
 
 describe('the Save Place sheet', () => {
   test('shows the coordinates and the address of the pressed point', async () => {
-    await startInLyon()
+    await renderLyon()
     await longPressMap()
     expect(screen.getByText('45.76000, 4.84000')).toBeOnTheScreen()
     expect(screen.getByText('Near Lyon, France')).toBeOnTheScreen()
   })
 
   test('stores the place under its trimmed name', async () => {
-    const services = await startInLyon()
+    const services = await renderLyon()
     await savePlace('  バルコニー ')
     expect(await storedPlaces(services)).toEqual([
       {
@@ -39,14 +37,14 @@ describe('the Save Place sheet', () => {
     ['a blank name', '   ', 'Enter a name'],
     ['a name of 61 characters', 'a'.repeat(61), 'Use at most 60 characters'],
   ])('refuses %s', async (_, name, message) => {
-    const services = await startInLyon()
+    const services = await renderLyon()
     await savePlace(name)
     expect(screen.getByText(message)).toBeOnTheScreen()
     expect(await storedPlaces(services)).toEqual([])
   })
 
   test('stores one place for a double tap on Save', async () => {
-    const services = await startInLyon()
+    const services = await renderLyon()
     await longPressMap()
     await typeInto('Name', 'Balcony')
     fireEvent(screen.getByLabelText('Name'), 'submitEditing')
@@ -56,7 +54,7 @@ describe('the Save Place sheet', () => {
   })
 
   test('keeps the typed name when the write fails', async () => {
-    const { storage } = await startInLyon()
+    const { storage } = await renderLyon()
     storage.setBehaviour('failWrites')
     await savePlace('Balcony')
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Balcony')
@@ -65,18 +63,18 @@ describe('the Save Place sheet', () => {
 
 describe('a missing address', () => {
   test('acceptance check 10: a place saved offline gets it after reconnecting', async () => {
-    const services = await startInLyon({ isOnline: false })
+    const services = await renderLyon({ isOnline: false })
     await savePlace('Balcony')
     expect(await storedPlaces(services)).toMatchObject([{ name: 'Balcony', address: null }])
 
-    act(() => services.network.setOnline(true))
+    await setOnline(services, true)
     await press('Places')
     expect(screen.getByText('Near Lyon, France')).toBeOnTheScreen()
     expect(await storedPlaces(services)).toMatchObject([{ address: 'Near Lyon, France' }])
   })
 
   test('is awaited for 5 s, and then reads as offline', async () => {
-    const { geocoder } = await startInLyon({ geocoder: createFakeGeocoder() })
+    const { geocoder } = await renderLyon({ geocoder: createFakeGeocoder() })
     geocoder.setBehaviour('timeOut')
     await longPressMap()
     expect(screen.getByText('Finding the address…')).toBeOnTheScreen()
@@ -100,7 +98,7 @@ describe('a missing address', () => {
   })
 
   test('is filled in for each of many places', async () => {
-    const services = await startInLyon({ stored: { places: makePlaces(25, { address: null }) } })
+    const services = await renderLyon({ stored: { places: makePlaces(25, { address: null }) } })
     const addresses = (await storedPlaces(services)).map(({ address }) => address)
     expect(addresses).toEqual(Array(25).fill(expect.stringMatching(/^Near .*, France$/)))
   })
@@ -110,29 +108,28 @@ describe('the free limit', () => {
   const withThree = { stored: { places: makePlaces(3) } }
 
   test('acceptance check 4: a fourth place opens the Upgrade sheet and is not stored', async () => {
-    const services = await startInLyon(withThree)
+    const services = await renderLyon(withThree)
     await savePlace('Fourth')
-    expect(screen.getByRole('heading', { name: 'Shadehour Pro' })).toBeOnTheScreen()
+    expect(queryUpgradeSheet()).toBeOnTheScreen()
     expect(await storedNames(services)).toEqual(['Place 1', 'Place 2', 'Place 3'])
   })
 
   test('buying from the fourth place’s Save stores that place', async () => {
-    const services = await startInLyon(withThree)
+    const services = await renderLyon(withThree)
     await savePlace('Fourth')
-    await press(/^Subscribe/)
-    await press('Continue')
+    await buyPro()
     expect(await storedNames(services)).toEqual(['Place 1', 'Place 2', 'Place 3', 'Fourth'])
   })
 
   test('declining to buy keeps the typed name', async () => {
-    await startInLyon(withThree)
+    await renderLyon(withThree)
     await savePlace('Fourth')
     await press('Close')
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Fourth')
   })
 
   test('a deleted place can’t be brought back once another has taken its room', async () => {
-    const services = await startInLyon(withThree)
+    const services = await renderLyon(withThree)
     await press('Places')
     await press('Edit Place 3')
     await press('Delete')

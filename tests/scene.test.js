@@ -5,9 +5,9 @@ import { readBadge } from './support/badge'
 import { boxCaster } from './support/casters'
 import { MAP_CENTER, panMap, pinchMap } from './support/gestures'
 import { readOverlay } from './support/pixels'
+import { PARIS } from './support/places'
 import { press, renderApp } from './support/renderApp'
 
-const PARIS = { lat: 48.8566, lon: 2.3522 }
 // The sun is due south and 17.7° high, so a shadow is 3.1 times as long as its caster is tall.
 const MIDWINTER_NOON = '2027-12-21T12:49:00+01:00'
 const FAR_MAST = boxCaster({ center: PARIS, northM: -1950, widthM: 60, heightM: 700 })
@@ -59,7 +59,7 @@ test('a short pan loads nothing', async () => {
   expect(load).not.toHaveBeenCalled()
 })
 
-test('a failed load never reads as sunshine, and can be tried again', async () => {
+test('a failed load can be tried again from its banner', async () => {
   const casterSource = createFakeCasterSource([SHED])
   casterSource.setBehaviour('refuse')
   await renderApp({ at: PARIS, now: MIDWINTER_NOON, casterSource })

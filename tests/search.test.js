@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
 import { createFakeFiles } from '../dev/files.fake'
 import { createFakeGeocoder } from '../dev/geocoder.fake'
 import { createAreaLibrary } from '../services/AreaLibrary'
@@ -6,8 +6,15 @@ import { readAreaFile } from '../utils/area/AreaFile'
 import { boxFeature, geoJsonOf } from './support/areaFiles'
 import { readBadge } from './support/badge'
 import { LYON, makePlaces } from './support/places'
-import { press, renderApp, settle, typeInto } from './support/renderApp'
-import { readStored } from './support/stored'
+import {
+  centerAfterFlight,
+  press,
+  pressInTurn,
+  renderApp,
+  setOnline,
+  settle,
+  typeInto,
+} from './support/renderApp'
 import { readClock } from './support/viewedTime'
 
 const FIELD = 'Search for a place'
@@ -36,12 +43,6 @@ function geocoderSetTo(behaviour) {
   return geocoder
 }
 
-async function mapCenterAfterFlight({ storage }) {
-  await settle(3000)
-  const { centerLat, centerLon } = await readStored(storage, 'viewState')
-  return [centerLat, centerLon]
-}
-
 describe('coordinates', () => {
   test('acceptance check 5: they give a single row, which centres the map on them', async () => {
     const services = await searchFor('48.8584, 2.2945')
@@ -51,7 +52,7 @@ describe('coordinates', () => {
     expect(buttonNames).toEqual(['Back', 'Clear', 'Go to 48.8584, 2.2945'])
 
     await press('Go to 48.8584, 2.2945')
-    expect(await mapCenterAfterFlight(services)).toEqual([48.8584, 2.2945])
+    expect(await centerAfterFlight(services)).toEqual({ lat: 48.8584, lon: 2.2945 })
   })
 
   test('acceptance check 6: "95, 10" is out of range', async () => {
@@ -79,7 +80,7 @@ describe('coordinates', () => {
   test('the keyboard’s Search key goes straight to them', async () => {
     const services = await searchFor('-33.8568, 151.2153')
     fireEvent(screen.getByLabelText(FIELD), 'submitEditing')
-    expect(await mapCenterAfterFlight(services)).toEqual([-33.8568, 151.2153])
+    expect(await centerAfterFlight(services)).toEqual({ lat: -33.8568, lon: 151.2153 })
   })
 })
 
@@ -121,8 +122,8 @@ describe('names', () => {
     await searchFor('zigzag', { files })
     expect(screen.getByText('Rue Zigzag')).toBeOnTheScreen()
 
-    const steps = ['Back', 'Settings', 'Areas', 'Edit Home', 'Delete', 'Delete', 'Back', 'Back']
-    for (const name of [...steps, 'Search']) await press(name)
+    await pressInTurn('Back', 'Settings', 'Areas', 'Edit Home', 'Delete', 'Delete')
+    await pressInTurn('Back', 'Back', 'Search')
     await typeInto(FIELD, 'zigzag')
     expect(screen.getByText('Nothing found for “zigzag”')).toBeOnTheScreen()
   })
@@ -172,11 +173,10 @@ describe('without an answer', () => {
   })
 
   test('a search made in airplane mode is answered on reconnecting', async () => {
-    const { network } = await searchFor('Bombay', { isOnline: false })
+    const services = await searchFor('Bombay', { isOnline: false })
     expect(screen.getByText(OFFLINE)).toBeOnTheScreen()
 
-    act(() => network.setOnline(true))
-    await settle()
+    await setOnline(services, true)
     expect(screen.getByText('Mumbai')).toBeOnTheScreen()
   })
 

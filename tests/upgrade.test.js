@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { billing as releaseBilling } from '../services/Billing'
 import { setAppState } from './support/phone'
-import { press, relaunch, renderApp, settle } from './support/renderApp'
+import { returnToApp } from './support/plan'
+import { press, relaunch, renderApp, setOnline, settle } from './support/renderApp'
 import { readStored } from './support/stored'
 
 const SUBSCRIBE = 'Subscribe for €14.99 a year'
@@ -18,9 +19,13 @@ const isStoredAsPro = async ({ storage }) =>
   Boolean((await readStored(storage, 'entitlement'))?.isPro)
 
 describe('the offer', () => {
-  test('leads with the feature that was asked for and lists the rest', async () => {
+  test('leads with the feature that was asked for', async () => {
     await openOffer()
     expect(screen.getByText(/^Draw a building or erase one/)).toBeOnTheScreen()
+  })
+
+  test('lists the other features too', async () => {
+    await openOffer()
     expect(screen.getByText('Unlimited places')).toBeOnTheScreen()
   })
 
@@ -110,8 +115,7 @@ describe('buying', () => {
     const { billing } = await openOffer({ behaviour: 'pending' })
     await press(SUBSCRIBE)
     await billing.setOwned('subscription')
-    await setAppState('active')
-    await settle()
+    await returnToApp()
     expect(screen.getByText('Pro is unlocked')).toBeOnTheScreen()
   })
 
@@ -159,7 +163,7 @@ describe('buying', () => {
   test('holds after a relaunch in airplane mode', async () => {
     const services = await openOffer()
     await press(SUBSCRIBE)
-    await act(async () => services.network.setOnline(false))
+    await setOnline(services, false)
     await relaunch(services)
     await press('Draw')
     expect(screen.getByLabelText('Height')).toBeOnTheScreen()
@@ -204,10 +208,9 @@ describe('an unavailable store', () => {
   })
 
   test('takes the price of a chosen product off the button', async () => {
-    const { network } = await openOffer()
+    const services = await openOffer()
     await press(/^Lifetime/, 'radio')
-    act(() => network.setOnline(false))
-    await settle()
+    await setOnline(services, false)
     expect(screen.queryByText(/€/)).toBeNull()
   })
 

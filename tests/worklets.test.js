@@ -1,11 +1,11 @@
-import { fireEvent } from '@testing-library/react-native'
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 import { scheduleOnRN } from 'react-native-worklets'
-import { getBadge } from './support/badge'
 import { BERLIN } from './support/cameras'
 import { boxCaster } from './support/casters'
 import { drag } from './support/gestures'
-import { press, renderApp, settle } from './support/renderApp'
+import { makePlaces } from './support/places'
+import { press, renderApp } from './support/renderApp'
+import { openReport } from './support/report'
 import { isolate, namesOfAllWorklets, namesOfWorkletsRun } from './support/worklets'
 
 jest.mock('react-native-reanimated', () =>
@@ -22,15 +22,6 @@ jest.mock('react-native-worklets', () =>
   ])
 )
 
-const HOME = {
-  ...BERLIN,
-  id: 'home',
-  name: 'Home',
-  address: 'Berlin',
-  timeZone: 'Europe/Berlin',
-  createdAt: '2027-01-01T00:00:00.000Z',
-}
-
 function dragIsolated(testId, distance, options) {
   const { handlers } = getByGestureTestId(testId)
   for (const name of Object.keys(handlers)) handlers[name] = isolate(handlers[name])
@@ -41,13 +32,17 @@ function dragIsolated(testId, distance, options) {
 test('every worklet of the app runs in isolation, as on a phone', async () => {
   namesOfWorkletsRun.clear()
   const casters = [boxCaster({ center: BERLIN, northM: -20 })]
-  await renderApp({ at: BERLIN, casters, owns: 'lifetime', stored: { places: [HOME] } })
+  await renderApp({
+    at: BERLIN,
+    casters,
+    owns: 'lifetime',
+    stored: { places: makePlaces(1, BERLIN) },
+  })
   await dragIsolated('timeline', { x: -120 }, { velocityX: -600 })
   await press('Now')
   await press('Sun arc')
   await dragIsolated('sun-arc', { x: 40 })
-  fireEvent.press(getBadge())
-  await settle()
+  await openReport()
 
   expect([...namesOfWorkletsRun].sort()).toEqual(namesOfAllWorklets().sort())
 })

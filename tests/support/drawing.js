@@ -6,7 +6,7 @@ import { boxCorners } from './casters'
 import { tapMap } from './gestures'
 import { screenPositionOf } from './pinhole'
 import { readOverlay } from './pixels'
-import { press, typeInto } from './renderApp'
+import { press, renderApp, typeInto } from './renderApp'
 
 // The sun is due south and 61° high, so a shadow points north and is 0.56 of the height long.
 export const SOLAR_NOON = '2027-06-21T13:08:00+02:00'
@@ -15,6 +15,10 @@ export const SITE = { northM: -25, widthM: 60, depthM: 30 }
 export const SITE_CORNERS = boxCorners(SITE)
 export const IN_SHADOW = [0, 21]
 export const PAST_SHADOW = [0, 26]
+
+/** Starts the app for a Pro user at solar noon, on empty ground. */
+export const renderSite = (options) =>
+  renderApp({ owns: 'lifetime', now: SOLAR_NOON, casters: [], ...options })
 
 export const positionOf = ([eastM, northM]) => screenPositionOf({ eastM, northM }, BERLIN)
 

@@ -5,7 +5,7 @@ import { BERLIN } from '../../dev/location.fake'
 import { boxCaster, treeCaster } from './casters'
 import { tapMap } from './gestures'
 import { screenPositionOf } from './pinhole'
-import { press, renderApp } from './renderApp'
+import { EVEN_IF_COVERED, press, renderApp } from './renderApp'
 
 export const ROOF = { northM: -50 }
 export const TREE = { eastM: 60, northM: 80 }
@@ -32,5 +32,4 @@ export async function runPreview(range = 'Sunrise to sunset') {
 
 export const tapGround = (place) => tapMap(screenPositionOf(place, BERLIN))
 
-export const queryHeatMap = () =>
-  screen.queryByTestId('heat-canvas', { includeHiddenElements: true })
+export const queryHeatMap = () => screen.queryByTestId('heat-canvas', EVEN_IF_COVERED)

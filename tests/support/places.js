@@ -1,8 +1,11 @@
 import { screen } from '@testing-library/react-native'
 import { longPressMap } from './gestures'
 import { press, typeInto } from './renderApp'
+import { readStored } from './stored'
 
 export const LYON = { lat: 45.76, lon: 4.84 }
+export const PARIS = { lat: 48.8566, lon: 2.3522 }
+export const TROMSO = { lat: 69.6492, lon: 18.9553 }
 
 const PLACES_A_ROW = 32
 const SPACING_DEG = 0.0005
@@ -20,6 +23,11 @@ export function makePlaces(count, fields = {}) {
     ...fields,
   }))
 }
+
+export const storedPlaces = async ({ storage }) => (await readStored(storage, 'places')) ?? []
+
+export const storedNames = async (services) =>
+  (await storedPlaces(services)).map(({ name }) => name)
 
 /** Long-presses the map, types a name and presses Save. */
 export async function savePlace(name, position) {

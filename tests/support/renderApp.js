@@ -14,12 +14,16 @@ import { createAreaLibrary } from '../../services/AreaLibrary'
 import { createCasterSource } from '../../services/CasterSource'
 import DatePicker from '../../services/DatePicker'
 import { createGeocoder } from '../../services/Geocoder'
-import { rowsOf } from './stored'
+import { readStored, rowsOf } from './stored'
 
 /** The map's size on a 390×844 phone. Whatever measures itself is told this size. */
 export const MAP_SIZE = { width: 390, height: 666 }
 
+/** Lets a query find what is on the map, which a sheet or another screen hides from it. */
+export const EVEN_IF_COVERED = { includeHiddenElements: true }
+
 const FRAME_MS = 50
+const LONGEST_FLIGHT_MS = 3000
 const DEVICE_PREFERENCES = { languageTags: ['en-GB'], units: 'metric', uses24HourClock: true }
 
 const measuredViews = new WeakSet()
@@ -58,7 +62,7 @@ export async function settle(durationMs = 1000) {
  * @param {object} [options.stored] the records in storage, by name
  * @param {object} [options.preferences] the device's `languageTags`, `units`, `uses24HourClock`
  */
-export function createServices({
+function createServices({
   now = '2027-06-21T12:00:00+02:00',
   at,
   casters,
@@ -118,4 +122,28 @@ export async function press(name, role = 'button') {
 export async function typeInto(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text)
   await settle()
+}
+
+/** Presses each of these buttons, one after the other. */
+export async function pressInTurn(...names) {
+  for (const name of names) await press(name)
+}
+
+/** Does one of an element's screen reader actions, and lets the app settle. */
+export async function doAction(element, actionName) {
+  fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } })
+  await settle()
+}
+
+/** Connects or disconnects the phone, and lets the app settle. */
+export async function setOnline({ network }, isOnline) {
+  act(() => network.setOnline(isOnline))
+  await settle()
+}
+
+/** The map's centre, once any flight has ended. */
+export async function centerAfterFlight({ storage }) {
+  await settle(LONGEST_FLIGHT_MS)
+  const { centerLat, centerLon } = await readStored(storage, 'viewState')
+  return { lat: centerLat, lon: centerLon }
 }

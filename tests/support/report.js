@@ -5,9 +5,7 @@ import { getBadge } from './badge'
 import { BALCONY, blockToTheSouth } from './parisBalcony'
 import { screenPositionOf } from './pinhole'
 import { pixelsOf } from './pixels'
-import { press, renderApp, settle } from './renderApp'
-
-const EVEN_UNDER_A_SHEET = { includeHiddenElements: true }
+import { EVEN_IF_COVERED, press, renderApp, settle } from './renderApp'
 
 /** Starts the app on the Paris balcony's spot, at noon on 21 December. */
 export const renderParis = (options) =>
@@ -33,13 +31,13 @@ export const getTotal = () => screen.getByTestId('day-total')
 /** The strip's sunny stretches as `[fromPt, toPt]` from the day's start, at a point a minute. */
 export function readSunnyStrip() {
   return screen
-    .queryAllByTestId('strip-sun', EVEN_UNDER_A_SHEET)
+    .queryAllByTestId('strip-sun', EVEN_IF_COVERED)
     .map(({ props: { style } }) => [style.left, style.left + style.width])
 }
 
 /** What the report draws at `{eastM, northM}` from the spot: 'highlight', 'dot' or 'nothing'. */
 export function markAt(offset) {
-  const canvas = screen.queryByTestId('spot-canvas', EVEN_UNDER_A_SHEET)
+  const canvas = screen.queryByTestId('spot-canvas', EVEN_IF_COVERED)
   if (!canvas) return 'nothing'
   const { x, y } = screenPositionOf(offset, BALCONY)
   const [red, green, , alpha] = pixelsOf(canvas)(x, y)
