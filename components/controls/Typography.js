@@ -29,7 +29,7 @@ export const MAX_TEXT_SCALE = 2
 // Past this, the readouts and the dock would leave a small phone no map.
 export const MAX_COMPACT_TEXT_SCALE = 1.2
 
-/** All of the app's text. `isCompact` is for text on the map and in the dock, which can't scroll. */
+/** All of the app's text. `isCompact` is for what can't scroll: the map, the dock, headers. */
 export default function Typography({
   variant = 'row',
   tone = 'white',

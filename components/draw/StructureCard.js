@@ -63,14 +63,14 @@ export default function StructureCard({
         </View>
         <OnSwitch label={t('list.apply', { name })} isOn={isOn} onToggle={onToggle} />
       </View>
-      <View className='flex-row border-t border-separator'>
+      <View className='flex-row flex-wrap border-t border-separator'>
         <Button
           kind='quiet'
           icon='create-outline'
           label={t('common:edit')}
           aria-label={t('common:editNamed', { name })}
           isLocked={isLocked}
-          className='flex-1'
+          isHalf
           onPress={onEdit}
         />
         <Button
@@ -78,7 +78,7 @@ export default function StructureCard({
           icon='trash-outline'
           label={t('common:delete')}
           aria-label={t('common:deleteNamed', { name })}
-          className='flex-1'
+          isHalf
           onPress={onDelete}
         />
       </View>

@@ -25,7 +25,7 @@ function EndReadout({ label, text, onStep }) {
       valueText={text}
       step={NOTCH_MINUTES}
       onStep={onStep}
-      className='flex-row items-baseline gap-2'
+      className='min-h-11 flex-row items-center gap-2'
     >
       <Typography variant='body' tone='muted'>
         {label}

@@ -12,9 +12,11 @@ const LABEL_BOX = { width: 120, height: 40 }
 // A dark rim keeps a line readable on roofs, shadows and photos alike.
 const RIM_PT = 2
 const HEAD_SPREAD = 0.4
+// Without its border, the label would melt into the yellow of a heat map.
+const SUN_LABEL_CLASSES = 'border border-ink bg-sun'
 
 const LOOKS = {
-  sun: { color: colors.sun, widthPt: 3.5, headPt: 11, tone: 'ink', labelClass: 'bg-sun' },
+  sun: { color: colors.sun, widthPt: 3.5, headPt: 11, tone: 'ink', labelClass: SUN_LABEL_CLASSES },
   sunrise: { color: colors.sunrise, widthPt: 2, headPt: 8, labelClass: 'bg-floating' },
   sunset: { color: colors.sunset, widthPt: 2, headPt: 8, labelClass: 'bg-floating' },
 }

@@ -74,7 +74,13 @@ export default function SheetFrame({
         >
           <View className='flex-row items-center gap-3 border-b border-separator py-1.5 pl-4 pr-1.5'>
             <IconDisc name={icon} tone='accent' />
-            <Typography variant='heading' role='heading' numberOfLines={2} className='flex-1'>
+            <Typography
+              variant='heading'
+              role='heading'
+              isCompact
+              numberOfLines={2}
+              className='flex-1'
+            >
               {title}
             </Typography>
             <DiscButton icon='close' tone='soft' label={t('close')} onPress={onDismiss} />

@@ -78,7 +78,7 @@ export default function DrawDock() {
     )
   }
   return (
-    <View className='grow justify-between pt-1.5'>
+    <View className='grow justify-between pb-1 pt-1.5'>
       <StructureForm control={control} />
       <DrawTools />
     </View>

@@ -5,6 +5,7 @@ import DiscButton from '../../components/controls/DiscButton'
 import ArcIcon from '../../components/home/ArcIcon'
 import { colors } from '../../components/theme'
 import { useGatedButton } from '../../state/useGate'
+import { useHeatMap } from '../../state/useHeatMap'
 import { useLocation } from '../../state/useLocation'
 import HeatPanel from '../heat/HeatPanel'
 import DaylightShortcut from '../time/DaylightShortcut'
@@ -17,6 +18,7 @@ export default function MapControls() {
   const [wantsArc, setWantsArc] = useState(false)
   const arcButton = useGatedButton('sunArc', () => setWantsArc(true))
   const isArcOpen = wantsArc && !arcButton.isLocked
+  const isHeatOff = useHeatMap().status === 'off'
 
   return (
     <View pointerEvents='box-none' className='gap-2'>
@@ -26,24 +28,27 @@ export default function MapControls() {
           <DaylightShortcut />
           <HeatPanel />
         </View>
-        <DiscButton
-          label={t('sunArc')}
-          surface={isArcOpen ? 'filled' : 'floating'}
-          aria-expanded={isArcOpen}
-          isLocked={arcButton.isLocked}
-          onPress={isArcOpen ? () => setWantsArc(false) : arcButton.onPress}
-        >
-          <ArcIcon />
-        </DiscButton>
-        <DiscButton
-          label={t('locate')}
-          icon='locate'
-          surface='floating'
-          aria-busy={isLocating}
-          onPress={locate}
-        >
-          {isLocating ? <ActivityIndicator color={colors.white} /> : null}
-        </DiscButton>
+        {/* Stacked, they leave the heat map's legend more width. */}
+        <View className={isHeatOff ? 'flex-row gap-2' : 'gap-2'}>
+          <DiscButton
+            label={t('sunArc')}
+            surface={isArcOpen ? 'filled' : 'floating'}
+            aria-expanded={isArcOpen}
+            isLocked={arcButton.isLocked}
+            onPress={isArcOpen ? () => setWantsArc(false) : arcButton.onPress}
+          >
+            <ArcIcon />
+          </DiscButton>
+          <DiscButton
+            label={t('locate')}
+            icon='locate'
+            surface='floating'
+            aria-busy={isLocating}
+            onPress={locate}
+          >
+            {isLocating ? <ActivityIndicator color={colors.white} /> : null}
+          </DiscButton>
+        </View>
       </View>
     </View>
   )

@@ -31,8 +31,8 @@ export default function DaySummary() {
 
   return (
     <View className='gap-3 rounded-2xl bg-page px-3 pb-2 pt-3'>
-      <View className='flex-row items-start gap-2'>
-        <View accessible className='flex-1'>
+      <View className='flex-row flex-wrap items-start justify-between gap-2'>
+        <View accessible className='max-w-full'>
           <Typography variant='caption' tone='muted'>
             {t('day.sun')}
           </Typography>
@@ -43,13 +43,7 @@ export default function DaySummary() {
             {t('day.daylight', { hours: format.hours(day.daylightMinutes / MINUTES_PER_HOUR) })}
           </Typography>
         </View>
-        <Button
-          kind='secondary'
-          label={format.date(instant, timeZone)}
-
-          className='max-w-[55%]'
-          {...dateButton}
-        />
+        <Button kind='secondary' label={format.date(instant, timeZone)} {...dateButton} />
       </View>
       <View className='gap-1'>
         <SpellBar spells={spells} axis={axis} markedHour={viewedHour} className='h-7 rounded-lg' />

@@ -13,13 +13,13 @@ import Sheet from './Sheet'
 
 /** Gives a mapped building another height. `correction` is `{vertices, heightM, correctsCasterId}`. */
 export default function CorrectHeightSheet({ correction }) {
-  const { t } = useTranslation('spot')
+  const { t, i18n } = useTranslation('spot')
   const format = useFormat()
   const { units } = useSettings()
   const { closeSheet } = useSheet()
   const { save } = useStructures()
   const { control, handleSubmit, formState } = useForm({
-    defaultValues: { height: toTypedHeight(correction.heightM, units) },
+    defaultValues: { height: toTypedHeight(correction.heightM, units, i18n.language) },
   })
 
   const submit = handleSubmit(async ({ height }) => {

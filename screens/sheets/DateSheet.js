@@ -34,10 +34,11 @@ export default function DateSheet() {
       <Button
         kind='secondary'
         label={t('date.today')}
+        isCompact
         className='flex-1'
         onPress={() => jumpToDateOf(now)}
       />
-      <Button label={t('common:done')} className='flex-1' onPress={closeSheet} />
+      <Button label={t('common:done')} isCompact className='flex-1' onPress={closeSheet} />
     </View>
   )
 

@@ -21,12 +21,14 @@ export default function RenameSheet({ title, name, question, onSave, onDelete, .
         kind='secondary'
         icon='trash-outline'
         label={t('delete')}
+        isCompact
         className='flex-1'
         onPress={onDelete}
       />
       <Button
         label={t('save')}
         isBusy={formState.isSubmitting}
+        isCompact
         className='flex-1'
         onPress={submit}
       />

@@ -26,6 +26,7 @@ export function parseHeight(text, units) {
 }
 
 /** A stored height as the text that a height field starts with. */
-export function toTypedHeight(heightM, units) {
-  return String(Number(toDisplayLength(heightM, units).value.toFixed(2)))
+export function toTypedHeight(heightM, units, locale) {
+  const { value } = toDisplayLength(heightM, units)
+  return value.toLocaleString(locale, { maximumFractionDigits: 2, useGrouping: false })
 }

@@ -41,5 +41,9 @@ test('puts the limit of 500 m between 1,640 and 1,641 feet', () => {
 })
 
 test('takes back the feet that it shows for the greatest height', () => {
-  expect(parseHeight(toTypedHeight(500, 'imperial'), 'imperial').heightM).toBe(500)
+  expect(parseHeight(toTypedHeight(500, 'imperial', 'en-US'), 'imperial').heightM).toBe(500)
+})
+
+test('shows a height with the decimal mark of the user’s region', () => {
+  expect(toTypedHeight(23.1, 'metric', 'fr-FR')).toBe('23,1')
 })
