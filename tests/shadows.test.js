@@ -76,6 +76,23 @@ test('roofs and trees are drawn in their own colours', async () => {
   expect(drawnAt([{ eastM: 0 }, { eastM: 30 }])).toEqual(['roof', 'tree'])
 })
 
+describe('the roof under the crosshair', () => {
+  // The turret stands 10 m above the hall's roof, and its north wall is 10 m south of the centre.
+  const hall = boxCaster({ center: OSLO, widthM: 80, depthM: 80, heightM: 20 })
+  const turret = boxCaster({ center: OSLO, northM: -15, widthM: 40, heightM: 30 })
+
+  test('shows a shadow as long as the height above it casts', async () => {
+    await renderOslo({ casters: [hall, turret] })
+    expect(drawnAt([{ northM: 5 }, { northM: 10 }])).toEqual(['other', 'roof'])
+  })
+
+  test('keeps its shadow off a higher roof that stands on it', async () => {
+    const spire = boxCaster({ center: OSLO, eastM: 12, heightM: 50 })
+    await renderOslo({ casters: [hall, turret, spire] })
+    expect(drawnAt([{ eastM: 12 }])).toEqual(['roof'])
+  })
+})
+
 test('a long pan draws what was far off the screen', async () => {
   await renderOslo({ casters: [boxCaster({ center: OSLO, eastM: 600 })] })
   await panMap({ x: MAP_CENTER.x - screenPositionOf({ eastM: 600 }, OSLO).x })

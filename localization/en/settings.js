@@ -24,7 +24,7 @@ export default {
       },
       {
         title: 'Shadows',
-        text: 'Buildings and trees are solid, flat-topped blocks on flat ground. Those off the screen count too, and a shadow reaches at most {{longestShadow}}. A point inside a building is judged on its roof.',
+        text: 'Buildings and trees are solid, flat-topped blocks on flat ground. Those off the screen count too, and a shadow reaches at most {{longestShadow}}. A point inside a building is judged on its roof. The map draws shadows on the ground and on the roof under the crosshair; the heat maps show every roof.',
       },
       {
         title: 'Heights',

@@ -24,7 +24,7 @@ export default {
       },
       {
         title: 'Las sombras',
-        text: 'Edificios y árboles son bloques macizos de tejado plano sobre suelo llano. También cuentan los que quedan fuera de la pantalla, y una sombra llega como mucho a {{longestShadow}}. Un punto dentro de un edificio se evalúa en su tejado.',
+        text: 'Edificios y árboles son bloques macizos de tejado plano sobre suelo llano. También cuentan los que quedan fuera de la pantalla, y una sombra llega como mucho a {{longestShadow}}. Un punto dentro de un edificio se evalúa en su tejado. El mapa dibuja las sombras en el suelo y en el tejado que está bajo la mira; los mapas de sol muestran todos los tejados.',
       },
       {
         title: 'Las alturas',

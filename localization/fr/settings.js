@@ -24,7 +24,7 @@ export default {
       },
       {
         title: 'Les ombres',
-        text: 'Bâtiments et arbres sont des blocs pleins à toit plat, sur un sol plat. Ceux hors de l’écran comptent aussi, et une ombre porte au plus à {{longestShadow}}. Un point dans un bâtiment est évalué sur son toit.',
+        text: 'Bâtiments et arbres sont des blocs pleins à toit plat, sur un sol plat. Ceux hors de l’écran comptent aussi, et une ombre porte au plus à {{longestShadow}}. Un point dans un bâtiment est évalué sur son toit. La carte dessine les ombres au sol et sur le toit situé sous le viseur ; les cartes d’ensoleillement montrent tous les toits.',
       },
       {
         title: 'Les hauteurs',

@@ -18,12 +18,14 @@ const OverlayCanvas = memo(function OverlayCanvas({
   isNight,
   shadows,
   footprints,
+  roofShadows,
   blocks,
 }) {
   return (
     <GroundCanvas testID='shadow-canvas' origin={origin} tint={isNight ? mapColors.night : null}>
       <Picture picture={shadows} />
       <Picture picture={footprints} />
+      <Picture picture={roofShadows} />
       <Picture picture={blocks} />
     </GroundCanvas>
   )

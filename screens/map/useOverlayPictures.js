@@ -1,11 +1,12 @@
 import { useCallback, useEffect, useLayoutEffect, useMemo } from 'react'
 import { createBlockPainter } from '../../components/map/BlockPainter'
-import { paintShadows } from '../../components/map/FlatPainting'
+import { paintRoofShadows, paintShadows } from '../../components/map/FlatPainting'
 import { createFootprintPainter } from '../../components/map/FootprintPainter'
 import { usePicture, useRedrawablePicture } from '../../components/map/usePicture'
-import { useCameraRig } from '../../state/useCamera'
+import { useCamera, useCameraRig } from '../../state/useCamera'
 import { useDrawnRegion } from '../../state/useLiveView'
 import { sceneryIn } from '../../utils/blocks/Scenery'
+import { roofShadeAt } from '../../utils/shadow/RoofShade'
 
 function useShadows({ shadowStripAt }, sun, surface) {
   return usePicture(
@@ -22,6 +23,21 @@ function useFootprints({ groups, edgeWidthM }, surface) {
   return usePicture(
     useCallback((canvas) => painter.paint(canvas, groups, surface), [painter, groups, surface])
   )
+}
+
+function useRoofShadows(scene, sun, surface) {
+  const { camera, isZoomedOut } = useCamera()
+  const { picture, redraw } = useRedrawablePicture()
+  const shade = useMemo(
+    () => (isZoomedOut ? null : roofShadeAt(scene, camera)),
+    [isZoomedOut, scene, camera]
+  )
+
+  useLayoutEffect(() => {
+    redraw(shade && ((canvas) => paintRoofShadows(canvas, shade, shade.stripAt(sun), surface)))
+  }, [redraw, shade, sun, surface])
+
+  return picture
 }
 
 /** Drawn afresh for each tilted frame. None stand on a photo, which they would hide. */
@@ -43,13 +59,14 @@ function useBlocks(scene, { sun, surface, hasCrosshair }) {
   return picture
 }
 
-/** A scene under a sun as three pictures. Each is a shared value that stays the same object. */
+/** A scene under a sun as four pictures. Each is a shared value that stays the same object. */
 export function useOverlayPictures(scene, { sun, surface, hasCrosshair }) {
   const region = useDrawnRegion(scene.frame)
   const scenery = useMemo(() => sceneryIn(scene, region), [scene, region])
   return {
     shadows: useShadows(scenery, sun, surface),
     footprints: useFootprints(scenery, surface),
+    roofShadows: useRoofShadows(scene, sun, surface),
     blocks: useBlocks(scene, { sun, surface, hasCrosshair }),
   }
 }

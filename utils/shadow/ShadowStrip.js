@@ -40,11 +40,12 @@ function appendRing(strip, countBefore, ring, reachX, reachY) {
 }
 
 /**
- * Make one for each view and call it for each sun. `view` and `options` are `createCuller`'s.
+ * Make one for each view and call it for each sun. `view` and `minSizeM` are `createCuller`'s,
+ * and `levelM` is the height of the surface that the shadows fall on.
  * @returns `(sun) => [{x, y}]` in the scene's metres, without the footprints; empty at night
  */
-export function createShadowStrip(scene, view, options) {
-  const prismsThatShade = createCuller(scene, view, options)
+export function createShadowStrip(scene, view, { minSizeM, levelM = 0 } = {}) {
+  const prismsThatShade = createCuller(scene, view, { minSizeM })
   let lastCount = 0
 
   return (sun) => {
@@ -54,7 +55,8 @@ export function createShadowStrip(scene, view, options) {
     const strip = new Array(lastCount)
     let count = 0
     for (const { heightM, rings } of prismsThatShade(shadow)) {
-      const lengthM = shadowLengthM(heightM, shadow)
+      if (heightM <= levelM) continue
+      const lengthM = shadowLengthM(heightM - levelM, shadow)
       for (const ring of rings) {
         count = appendRing(strip, count, ring, shadow.x * lengthM, shadow.y * lengthM)
       }

@@ -4,12 +4,16 @@ import { boxCaster } from '../../tests/support/casters'
 import { boundsAround } from '../geo/Bounds'
 import { ringContains } from '../geo/Rings'
 import { createBlockerLookup } from './PointShade'
+import { roofShadeAt } from './RoofShade'
 import { buildScene } from './Scene'
 import { createShadowStrip } from './ShadowStrip'
 import { surfaceAt } from './Surface'
 
 const VIEW = boundsAround({ x: 0, y: 0 }, 80)
 const SOUTH_AT_45 = { azimuthDeg: 180, elevationDeg: 45 }
+
+const anyPoint = fc.record({ x: anyBetween(-80, 80), y: anyBetween(-80, 80) })
+const anyPoints = fc.array(anyPoint, { minLength: 30 })
 
 function stripCovers(strip, { x, y }) {
   return strip.slice(2).some((third, at) => {
@@ -24,7 +28,6 @@ function stripOfBox(fields, sun, options) {
 }
 
 test('the drawn shadow and the badge agree on the ground', () => {
-  const anyPoint = fc.record({ x: anyBetween(-80, 80), y: anyBetween(-80, 80) })
   const agree = (casters, points, sun) => {
     const scene = buildScene(casters, TOWN_CENTER)
     const { toLatLon } = scene.frame
@@ -35,7 +38,20 @@ test('the drawn shadow and the badge agree on the ground', () => {
       onGround.map((point) => createBlockerLookup(scene, toLatLon(point))(sun) !== null)
     )
   }
-  const anyPoints = fc.array(anyPoint, { minLength: 30 })
+  fc.assert(fc.property(anyTown, anyPoints, anySun, agree), { seed: 2, endOnFailure: true })
+})
+
+test('the drawn shadow and the badge agree on a roof', () => {
+  const agree = (casters, points, sun) => {
+    const scene = buildScene(casters, TOWN_CENTER)
+    const { toLatLon } = scene.frame
+    const isDrawn = (point) => stripCovers(roofShadeAt(scene, toLatLon(point)).stripAt(sun), point)
+    const onRoofs = points.filter((point) => surfaceAt(scene, toLatLon(point)).kind === 'roof')
+
+    expect(onRoofs.map(isDrawn)).toEqual(
+      onRoofs.map((point) => createBlockerLookup(scene, toLatLon(point))(sun) !== null)
+    )
+  }
   fc.assert(fc.property(anyTown, anyPoints, anySun, agree), { seed: 2, endOnFailure: true })
 })
 
