@@ -21,6 +21,7 @@ import { pressSystemBack } from './support/phone'
 import { pixelsOf } from './support/pixels'
 import { press, renderApp, settle, typeInto } from './support/renderApp'
 import { readStored } from './support/stored'
+import { readClock } from './support/viewedTime'
 
 const openAsPro = (options) =>
   renderApp({ owns: 'lifetime', now: SOLAR_NOON, casters: [], ...options })
@@ -109,6 +110,12 @@ describe('the outline', () => {
     await drawOutline(SITE_CORNERS, '60')
     await press(/daylight/)
     expect(overlayAt(IN_SHADOW)).toBe('shadow')
+  })
+
+  test('drawn on another day’s night is shown at that day’s noon', async () => {
+    await openAsPro({ now: '2027-06-21T20:00:00+02:00' })
+    for (const name of ['Date', /^December solstice/, 'Draw', /daylight/]) await press(name)
+    expect(readClock()).toBe('12:05, Wed 22 Dec, UTC+1')
   })
 
   test('is stored with its height and its trimmed label', async () => {

@@ -65,6 +65,12 @@ test('acceptance check 9: at midnight there is no shadow, the sun is down and UV
   expect(screen.getByLabelText(/UV index/)).toHaveTextContent('UV 0Low')
 })
 
+test('a tap on the UV chip says that it is a clear-sky value', async () => {
+  await renderApp({ casters: [] })
+  await press(/UV index/)
+  expect(screen.getByText('UV under a clear sky')).toBeOnTheScreen()
+})
+
 test('the UV chip follows the timeline', async () => {
   await renderApp({ casters: [] })
   expect(screen.getByLabelText('Clear-sky UV index 8, Very high')).toBeOnTheScreen()

@@ -10,9 +10,14 @@ export default {
   sunArc: 'Sun arc',
   locate: 'Go to my location',
   showDaylight: 'See today’s daylight',
+  showDrawingByDay: 'See it in daylight',
   locateHelp: {
     denied: 'Allow location for Shadehour in your phone’s settings.',
     unavailable: 'Check that location is on, or try again outdoors.',
+  },
+  uvHelp: {
+    title: 'UV under a clear sky',
+    detail: 'For the viewed time. Clouds and local shade are not counted.',
   },
   banner: {
     denied: 'Location off – search or pan to a place',

@@ -10,9 +10,14 @@ export default {
   sunArc: 'Arco solar',
   locate: 'Ir a mi ubicación',
   showDaylight: 'Ver en pleno día',
+  showDrawingByDay: 'Ver en pleno día',
   locateHelp: {
     denied: 'Permite la ubicación para Shadehour en los ajustes del teléfono.',
     unavailable: 'Comprueba que la ubicación está activada o prueba al aire libre.',
+  },
+  uvHelp: {
+    title: 'UV con cielo despejado',
+    detail: 'A la hora mostrada, sin contar las nubes ni la sombra del lugar.',
   },
   banner: {
     denied: 'Ubicación desactivada: busca un lugar o mueve el mapa',

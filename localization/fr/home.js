@@ -10,9 +10,14 @@ export default {
   sunArc: 'Course du soleil',
   locate: 'Aller à ma position',
   showDaylight: 'Voir en plein jour',
+  showDrawingByDay: 'Voir en plein jour',
   locateHelp: {
     denied: 'Autorisez la localisation pour Shadehour dans les réglages du téléphone.',
     unavailable: 'Vérifiez que la localisation est activée, ou réessayez dehors.',
+  },
+  uvHelp: {
+    title: 'UV par ciel clair',
+    detail: 'À l’heure affichée, sans compter les nuages ni l’ombre sur place.',
   },
   banner: {
     denied: 'Localisation désactivée – cherchez un lieu ou déplacez la carte',

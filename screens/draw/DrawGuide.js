@@ -5,9 +5,10 @@ import Typography from '../../components/controls/Typography'
 import { useCamera } from '../../state/useCamera'
 import { useDrawing } from '../../state/useDrawing'
 import { useErasedPrisms } from '../../state/useErasedPrisms'
-import DaylightShortcut from '../time/DaylightShortcut'
+import { ClockLine } from '../time/ClockReadout'
+import { DaylightButton } from '../time/DaylightShortcut'
 
-/** One line over the map that says what to do next, or what an eraser will remove. */
+/** Says what to do next or what an eraser will remove, and which moment the shadows are for. */
 export default function DrawGuide() {
   const { t } = useTranslation('draw')
   const { isZoomedOut } = useCamera()
@@ -25,12 +26,13 @@ export default function DrawGuide() {
     <View pointerEvents='box-none' className='gap-2'>
       {/* The timeline is away, and a drawing has no shadow at night. */}
       <View className='max-w-full self-center'>
-        <DaylightShortcut />
+        <DaylightButton label={t('home:showDrawingByDay')} />
       </View>
       <FloatingPanel pointerEvents='none' className='self-center px-3 py-2'>
         <Typography variant='body' isCompact aria-live='polite' className='text-center'>
           {advice()}
         </Typography>
+        <ClockLine />
       </FloatingPanel>
     </View>
   )

@@ -7,8 +7,8 @@ import { useViewedDay, useViewedTime } from '../../state/useViewedTime'
 import { localPartsOf } from '../../utils/time/LocalDay'
 import { formatZone } from '../../utils/time/TimeText'
 
-/** The viewed time over its date and zone. "≈" marks a zone that is guessed from the longitude. */
-export default function ClockReadout() {
+/** The viewed moment in words. "≈" marks a zone that is guessed from the longitude. */
+function useClockWords() {
   const { t } = useTranslation('time')
   const format = useFormat()
   const { instant, now } = useViewedTime()
@@ -21,14 +21,37 @@ export default function ClockReadout() {
   const time = format.time(instant, timeZone)
   const zone = formatZone(instant, timeZone)
 
+  return {
+    label: t(isZoneApproximate ? 'clock.approximate' : 'clock.exact', { time, date, zone }),
+    time: isZoneApproximate ? `≈ ${time}` : time,
+    day: `${date} · ${zone}`,
+    isToday,
+  }
+}
+
+/** The clock in one line, for while the dock is away. */
+export function ClockLine() {
+  const { label, time, day, isToday } = useClockWords()
   return (
-    <View
-      accessible
-      aria-label={t(isZoneApproximate ? 'clock.approximate' : 'clock.exact', { time, date, zone })}
-      className='flex-1 items-center'
+    <Typography
+      isCompact
+      variant='caption'
+      tone={isToday ? 'soft' : 'sun'}
+      aria-label={label}
+      className='text-center'
     >
+      {`${time} · ${day}`}
+    </Typography>
+  )
+}
+
+/** The viewed time over its date and zone. */
+export default function ClockReadout() {
+  const { label, time, day, isToday } = useClockWords()
+  return (
+    <View accessible aria-label={label} className='flex-1 items-center'>
       <Typography isCompact variant='clock' className='leading-6'>
-        {isZoneApproximate ? `≈ ${time}` : time}
+        {time}
       </Typography>
       <Typography
         isCompact
@@ -36,7 +59,7 @@ export default function ClockReadout() {
         className='text-center'
         tone={isToday ? 'muted' : 'sun'}
       >
-        {`${date} · ${zone}`}
+        {day}
       </Typography>
     </View>
   )

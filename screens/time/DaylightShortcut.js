@@ -6,21 +6,20 @@ import { useIsLive, useTimeActions, useViewedDay, useViewedTime } from '../../st
 import { isSunUp } from '../../utils/shadow/ShadowRule'
 import { sunSampleAt } from '../../utils/sun/SunSample'
 
-function ShortcutAtNight() {
-  const { t } = useTranslation('home')
+/** While the sun is down, one tap to the middle of the viewed day. */
+export function DaylightButton({ label }) {
   const { camera } = useCamera()
   const { instant } = useViewedTime()
   const { daylight } = useViewedDay()
   const { setInstant } = useTimeActions()
-  const heatMap = useHeatMap()
 
   const isLightAt = (when) => isSunUp(sunSampleAt(when, camera))
-  if (heatMap.isShowing || isLightAt(instant) || !isLightAt(daylight.solarNoon)) return null
+  if (isLightAt(instant) || !isLightAt(daylight.solarNoon)) return null
 
   return (
     <Button
       icon='sunny'
-      label={t('showDaylight')}
+      label={label}
       isCompact
       className='max-w-full self-start'
       onPress={() => setInstant(daylight.solarNoon)}
@@ -28,7 +27,10 @@ function ShortcutAtNight() {
   )
 }
 
-/** For whoever opens the app at night: one tap to the middle of today. */
+/** For whoever opens the app at night. Someone who scrubs into the night knows the way back. */
 export default function DaylightShortcut() {
-  return useIsLive() ? <ShortcutAtNight /> : null
+  const { t } = useTranslation('home')
+  const isLive = useIsLive()
+  const heatMap = useHeatMap()
+  return isLive && !heatMap.isShowing ? <DaylightButton label={t('showDaylight')} /> : null
 }
