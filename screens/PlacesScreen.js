@@ -4,16 +4,18 @@ import Button from '../components/controls/Button'
 import EmptyState from '../components/controls/EmptyState'
 import Page from '../components/controls/Page'
 import PageList from '../components/controls/PageList'
+import { useFirstTapOnly } from '../state/useFirstTapOnly'
 import { usePlaces } from '../state/usePlaces'
+import HoursDate from './places/HoursDate'
 import PlaceAllowance from './places/PlaceAllowance'
 import PlaceItem from './places/PlaceItem'
-
-const renderItem = ({ item }) => <PlaceItem {...item} />
+import { useDeletePlace } from './places/useDeletePlace'
 
 /** The saved places, newest first. */
 export default function PlacesScreen({ navigation }) {
   const { t } = useTranslation('places')
   const { places } = usePlaces()
+  const deletePlace = useFirstTapOnly(useDeletePlace())
   const items = useMemo(
     () => places.map((place, olderCount) => ({ place, olderCount })).reverse(),
     [places]
@@ -29,8 +31,13 @@ export default function PlacesScreen({ navigation }) {
         <PageList
           data={items}
           keyExtractor={({ place }) => place.id}
-          renderItem={renderItem}
-          ListHeaderComponent={PlaceAllowance}
+          renderItem={({ item }) => <PlaceItem {...item} onDelete={deletePlace} />}
+          ListHeaderComponent={
+            <>
+              <PlaceAllowance />
+              <HoursDate />
+            </>
+          }
         />
       )}
     </Page>

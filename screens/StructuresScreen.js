@@ -5,18 +5,19 @@ import EmptyState from '../components/controls/EmptyState'
 import Page from '../components/controls/Page'
 import PageList from '../components/controls/PageList'
 import { useDrawing } from '../state/useDrawing'
+import { useFirstTapOnly } from '../state/useFirstTapOnly'
 import { useGatedButton } from '../state/useGate'
 import { useStructures } from '../state/useStructures'
 import StructureItem from './draw/StructureItem'
+import { useDeleteStructure } from './draw/useDeleteStructure'
 import UpgradeNotice from './upgrade/UpgradeNotice'
-
-const renderItem = ({ item }) => <StructureItem structure={item} />
 
 /** The user's drawings, erasers and height corrections. */
 export default function StructuresScreen({ navigation }) {
   const { t } = useTranslation('draw')
   const { structures } = useStructures()
   const drawing = useDrawing()
+  const deleteStructure = useFirstTapOnly(useDeleteStructure())
 
   function draw() {
     drawing.start()
@@ -41,7 +42,7 @@ export default function StructuresScreen({ navigation }) {
         <PageList
           data={structures}
           keyExtractor={(structure) => structure.id}
-          renderItem={renderItem}
+          renderItem={({ item }) => <StructureItem structure={item} onDelete={deleteStructure} />}
           ListHeaderComponent={
             isLocked ? <UpgradeNotice feature='structures' message={t('list.locked')} /> : null
           }

@@ -42,6 +42,12 @@ test('the hours follow the viewed day', async () => {
   expect(hoursButtons()).toEqual(['16.1 h of sun: report for Terrace'])
 })
 
+test('another day’s hours come with their date', async () => {
+  await launchWith([TERRACE], { owns: 'lifetime' })
+  for (const name of ['Date', /^June solstice/, 'Places']) await press(name)
+  expect(screen.getByText(/^Hours of sun are for .*21 Jun 2027$/)).toBeOnTheScreen()
+})
+
 test('the hours show offline', async () => {
   await launchWith([TERRACE], { isOnline: false })
   await press('Places')

@@ -40,6 +40,12 @@ test('pressing a structure flies the map onto it', async () => {
   expect(readBadge().light).toBe('In sun · roof')
 })
 
+test('a structure shown by way of the Draw tool comes with the timeline', async () => {
+  await launchWith([TOWER])
+  for (const name of ['Draw', 'Structures', 'Tower, 60 m tall']) await press(name)
+  expect(screen.getByRole('adjustable', { name: 'Timeline' })).toBeOnTheScreen()
+})
+
 test('the switch takes a shadow away and brings it back', async () => {
   await openList([TOWER])
   await press('Apply Tower', 'switch')

@@ -46,8 +46,8 @@ export default {
   },
   estimates: {
     warning: 'This total rests on estimated heights',
-    lower: 'With one floor less',
-    higher: 'With one floor more',
+    lower: 'With buildings a floor lower',
+    higher: 'With buildings a floor higher',
   },
   blockers: {
     title: 'What blocks the sun',
@@ -91,6 +91,7 @@ export default {
   limits: 'For a clear sky, flat ground and flat roofs. Trees count as in full leaf all year.',
   savePlace: 'Save this spot',
   placeHours: {
+    date: 'Hours of sun are for {{date}}',
     ground: 'of sun',
     roof: 'on the roof',
     label: '{{hours}} {{where}}: report for {{name}}',

@@ -46,8 +46,8 @@ export default {
   },
   estimates: {
     warning: 'El total depende de alturas estimadas',
-    lower: 'Con una planta menos',
-    higher: 'Con una planta más',
+    lower: 'Edificios una planta más bajos',
+    higher: 'Edificios una planta más altos',
   },
   blockers: {
     title: 'Qué tapa el sol',
@@ -92,6 +92,7 @@ export default {
     'Con cielo despejado, suelo llano y tejados planos. Los árboles conservan las hojas todo el año.',
   savePlace: 'Guardar este punto',
   placeHours: {
+    date: 'Horas de sol del {{date}}',
     ground: 'de sol',
     roof: 'en el tejado',
     label: '{{hours}} {{where}}: informe de {{name}}',

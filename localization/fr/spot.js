@@ -46,8 +46,8 @@ export default {
   },
   estimates: {
     warning: 'Ce total repose sur des hauteurs estimées',
-    lower: 'Avec un étage de moins',
-    higher: 'Avec un étage de plus',
+    lower: 'Bâtiments plus bas d’un étage',
+    higher: 'Bâtiments plus hauts d’un étage',
   },
   blockers: {
     title: 'Ce qui cache le soleil',
@@ -92,6 +92,7 @@ export default {
     'Par ciel clair, sur sol plat et avec des toits plats. Les arbres gardent leurs feuilles toute l’année.',
   savePlace: 'Enregistrer ce point',
   placeHours: {
+    date: 'Heures de soleil du {{date}}',
     ground: 'de soleil',
     roof: 'sur le toit',
     label: '{{hours}} {{where}} : bilan de « {{name}} »',

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next'
 import StructureCard from '../../components/draw/StructureCard'
-import { showUndo } from '../../state/Notices'
 import { useDrawing } from '../../state/useDrawing'
 import { useEntitlement } from '../../state/useEntitlement'
 import { useFormat } from '../../state/useFormat'
@@ -12,14 +11,14 @@ import { kindOfStructure } from '../../utils/draw/StructureList'
 import { useShowOnMap } from '../map/useShowOnMap'
 
 /** A structure's card, and what each of its controls does. */
-export default function StructureItem({ structure }) {
+export default function StructureItem({ structure, onDelete }) {
   const { t } = useTranslation('draw')
   const format = useFormat()
   const gate = useGate()
   const isLocked = !useEntitlement().allows('structures')
   const { openSheet } = useSheet()
   const showOnMap = useShowOnMap()
-  const { setOff, remove, putBack } = useStructures()
+  const { setOff } = useStructures()
   const drawing = useDrawing()
 
   const kind = kindOfStructure(structure)
@@ -28,18 +27,18 @@ export default function StructureItem({ structure }) {
   const isOn = !isLocked && !structure.isOff
   const whyOff = t(isLocked ? 'list.inactive' : 'list.off')
 
-  const show = () => showOnMap(viewOfOutline(structure.vertices))
+  const flyThere = () => showOnMap(viewOfOutline(structure.vertices))
+
+  function show() {
+    // The Draw tool was only the way to this list, and it would hide the timeline.
+    if (drawing.vertices.length === 0) drawing.cancel()
+    flyThere()
+  }
 
   function edit() {
     if (kind === 'correction') return openSheet('correctHeight', { correction: structure })
     drawing.edit(structure)
-    show()
-  }
-
-  async function deleteWithUndo() {
-    if (!(await remove(structure.id))) return
-    if (drawing.id === structure.id) drawing.discard()
-    showUndo(t('common:deleted', { name }), () => putBack(structure))
+    flyThere()
   }
 
   return (
@@ -52,7 +51,7 @@ export default function StructureItem({ structure }) {
       onShow={show}
       onToggle={() => gate('structures', () => setOff(structure.id, isOn))}
       onEdit={() => gate('structures', edit)}
-      onDelete={deleteWithUndo}
+      onDelete={() => onDelete(structure, name)}
     />
   )
 }

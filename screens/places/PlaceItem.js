@@ -5,18 +5,16 @@ import { useFormat } from '../../state/useFormat'
 import { useSheet } from '../../state/useSheet'
 import { useShowOnMap } from '../map/useShowOnMap'
 import PlaceHours from './PlaceHours'
-import { useDeletePlace } from './useDeletePlace'
 
 /** One place of the list. `olderCount` is how many places were saved before it. */
-export default function PlaceItem({ place, olderCount }) {
+export default function PlaceItem({ place, olderCount, onDelete }) {
   const showOnMap = useShowOnMap()
   const { allows } = useEntitlement()
   const { openSheet } = useSheet()
-  const deletePlace = useDeletePlace()
   const format = useFormat()
 
   return (
-    <SwipeToDelete itemId={place.id} onDelete={() => deletePlace(place)}>
+    <SwipeToDelete itemId={place.id} onDelete={() => onDelete(place)}>
       {(isSwiping) => (
         <PlaceRow
           name={place.name}
@@ -24,7 +22,7 @@ export default function PlaceItem({ place, olderCount }) {
           isReadOnly={!allows('morePlaces', { placeCount: olderCount })}
           onOpen={() => !isSwiping && showOnMap(place)}
           onEdit={() => openSheet('renamePlace', { place, olderCount })}
-          onDelete={() => deletePlace(place)}
+          onDelete={() => onDelete(place)}
         >
           <PlaceHours place={place} />
         </PlaceRow>
