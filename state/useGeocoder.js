@@ -15,7 +15,7 @@ function useQuestions() {
   const { geocoder } = useServices()
   const { t, i18n } = useTranslation('places')
   const isOnline = useIsOnline()
-  const { language } = i18n
+  const language = i18n.resolvedLanguage
 
   const question = (key, ask) => ({
     // Reconnecting changes the key, so what failed before is asked again.

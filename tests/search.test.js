@@ -93,6 +93,13 @@ describe('names', () => {
     expect(readClock()).toBe('17:00, Fri 15 Jan, UTC+9')
   })
 
+  test('a town’s country is named in the user’s language, whatever their region', async () => {
+    await renderApp({ at: LYON, preferences: { languageTags: ['fr-CA'] } })
+    await press('Chercher')
+    await typeInto('Rechercher un lieu', 'Tokyo')
+    expect(screen.getByLabelText('Tokyo, Japon')).toBeOnTheScreen()
+  })
+
   test('the covered areas show before anything is typed', async () => {
     await openSearch()
     expect(screen.getByRole('button', { name: /^Berlin Mitte/ })).toBeOnTheScreen()
