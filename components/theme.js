@@ -26,8 +26,8 @@ export const colors = {
   muted: '#a1a1aa',
   ink: '#09090b',
 
-  // Anything lighter is unreadable over a light map.
-  floating: 'rgba(0,0,0,0.85)',
+  // Any clearer, and pins show through its text and a heat map stains it.
+  floating: 'rgba(9,9,11,0.95)',
   backdrop: 'rgba(0,0,0,0.7)',
   // On Android, a touch on a view with no background goes to the map's gestures underneath.
   nearlyClear: 'rgba(0,0,0,0.005)',

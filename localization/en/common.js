@@ -1,5 +1,4 @@
 export default {
-  locale: 'en-GB',
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',

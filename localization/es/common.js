@@ -1,5 +1,4 @@
 export default {
-  locale: 'es-ES',
   back: 'Atrás',
   cancel: 'Cancelar',
   close: 'Cerrar',

@@ -1,5 +1,4 @@
 export default {
-  locale: 'fr-FR',
   back: 'Retour',
   cancel: 'Annuler',
   close: 'Fermer',

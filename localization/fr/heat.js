@@ -22,7 +22,7 @@ export default {
     betweenTimes: '{{date}} · {{from}}–{{to}}',
     year: '{{year}} · moyenne par jour',
   },
-  previewNote: 'Un seul aperçu gratuit, pour ce que la carte affiche.',
+  previewNote: 'Un seul aperçu gratuit, pour la vue actuelle.',
   usePreview: 'Voir l’aperçu gratuit',
   calculate: 'Calculer',
   update: 'Actualiser',
