@@ -1,19 +1,5 @@
 const { journey } = require('./support/browser')
-
-const MOVE_STEPS = 10
-
-/** Plays a gesture in which `fingersAt(progress)` gives each finger's `{x, y}`. */
-async function touch(page, fingersAt) {
-  const session = await page.context().newCDPSession(page)
-  function send(type, fingers) {
-    const touchPoints = fingers.map((finger, id) => ({ ...finger, id }))
-    return session.send('Input.dispatchTouchEvent', { type, touchPoints })
-  }
-  await send('touchStart', fingersAt(0))
-  for (let step = 1; step <= MOVE_STEPS; step++)
-    await send('touchMove', fingersAt(step / MOVE_STEPS))
-  await send('touchEnd', [])
-}
+const { touch } = require('./support/gestures')
 
 const slideUp = (progress) => [150, 250].map((x) => ({ x, y: 480 - 180 * progress }))
 

@@ -1,4 +1,5 @@
 const { journey } = require('./support/browser')
+const { dragSideways } = require('./support/gestures')
 
 // On the map, clear of the crosshair and the controls.
 const PRESSED = { x: 260, y: 420 }
@@ -51,11 +52,7 @@ journey('swipe a place away and undo it', {}, async (app) => {
   await press('Places')
 
   const row = page.getByRole('button', { name: 'Bench', exact: true })
-  const { x, y, width, height } = await row.boundingBox()
-  await page.mouse.move(x + width * 0.9, y + height / 2)
-  await page.mouse.down()
-  await page.mouse.move(x, y + height / 2, { steps: 10 })
-  await page.mouse.up()
+  await dragSideways(row, -150)
   await page.getByText('Long-press the map to save a place.').waitFor()
 
   await press('Undo')
