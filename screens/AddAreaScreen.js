@@ -1,6 +1,5 @@
-import { useEffect, useEffectEvent } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AccessibilityInfo, Linking, View } from 'react-native'
+import { Linking, View } from 'react-native'
 import ExportGuide from '../components/areas/ExportGuide'
 import FooterButton from '../components/areas/FooterButton'
 import ImportSummary from '../components/areas/ImportSummary'
@@ -8,6 +7,7 @@ import ProblemCard from '../components/areas/ProblemCard'
 import EmptyState from '../components/controls/EmptyState'
 import Page, { PageBody } from '../components/controls/Page'
 import ProgressBar from '../components/controls/ProgressBar'
+import { useAnnouncement } from '../components/controls/useAnnouncement'
 import { showError } from '../state/Notices'
 import { useAreaImport } from '../state/useAreaImport'
 import { useCamera, useCameraActions } from '../state/useCamera'
@@ -21,12 +21,6 @@ const EXPORT_SIDE_M = 800
 
 const exportPageAt = ({ lat, lon }) =>
   `https://www.openstreetmap.org/export#map=17/${lat.toFixed(4)}/${lon.toFixed(4)}`
-
-function useAnnouncement(message) {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message)
-  }, [message])
-}
 
 function Refusal({ reason, fileName }) {
   const { t } = useTranslation('areas')
@@ -73,23 +67,10 @@ function Progress({ fileName, share, onCancel }) {
   )
 }
 
-/** Takes the map to a new area, unless it already shows the street that the file was made for. */
-function useArrivalAt(area) {
-  const { camera, isZoomedOut } = useCamera()
-  const { flyTo } = useCameraActions()
-
-  const arrive = useEffectEvent(() => {
-    const isThere = !isZoomedOut && bboxContains(area.surveyedBbox ?? area.bbox, camera)
-    if (!isThere) flyTo(area.center)
-  })
-  useEffect(() => arrive(), [])
-}
-
 function Result({ job, onShow }) {
   const { t } = useTranslation('areas')
   const format = useFormat()
   useAnnouncement(t('summary.title'))
-  useArrivalAt(job.area)
   return (
     <>
       <PageBody>
@@ -102,8 +83,16 @@ function Result({ job, onShow }) {
 
 export default function AddAreaScreen({ navigation }) {
   const { t } = useTranslation('areas')
-  const { job, progress, start, cancel } = useAreaImport()
+  const { camera, isZoomedOut } = useCamera()
+  const { flyTo } = useCameraActions()
+  const { job, progress, start, cancel } = useAreaImport(goToArea)
   const isOffering = job.status === 'idle' || job.status === 'refused'
+
+  /** The map stays where it is if it already shows the street that the file was made for. */
+  function goToArea({ bbox, surveyedBbox, center }) {
+    const isThere = !isZoomedOut && bboxContains(surveyedBbox ?? bbox, camera)
+    if (!isThere) flyTo(center)
+  }
 
   return (
     <Page title={t('add')} onBack={navigation.goBack}>

@@ -10,7 +10,7 @@ function CrashScreen({ resetErrorBoundary }) {
   const { t } = useTranslation('home')
   const store = useStore()
 
-  // A fault that belongs to one place would come back with the stored view, for ever.
+  // If the viewed place caused the crash, restoring the stored view would only crash again.
   function restartElsewhere() {
     store.update('viewState', () => ({}))
     resetErrorBoundary()

@@ -5,7 +5,7 @@ import EmptyState from '../components/controls/EmptyState'
 
 const KEY_NAME = Platform.select({ ios: 'GOOGLE_MAPS_IOS_KEY', android: 'GOOGLE_MAPS_ANDROID_KEY' })
 
-/** Shown by a release that was built without a map key. It speaks to its builder, in English. */
+/** Shown by a release that was built without a map key. Only a developer sees it: no translation. */
 export default function MissingKeyScreen() {
   useEffect(() => {
     SplashScreen.hide()

@@ -25,7 +25,7 @@ const shorten = (angleDeg) => Number(angleDeg.toFixed(SHOWN_DECIMALS))
 export default function SearchScreen({ navigation }) {
   const { t } = useTranslation('search')
   const showOnMap = useShowOnMap()
-  // As it was on arrival, or the list would reorder under the finger when the flight starts.
+  // Fixed when the screen opens, or the results would reorder as the map starts to fly.
   const [near] = useState(useCamera().camera)
   const [text, setText] = useState('')
   const [pausedText, debounce] = useDebounce(text.trim(), DEBOUNCE_MS)

@@ -3,13 +3,12 @@ import { checkFile, readAreaFile } from '../utils/area/AreaFile'
 import { suggestAreaName } from '../utils/area/AreaName'
 import { AreaFileRefusal } from '../utils/area/Refusal'
 import { useAreaActions } from './useAreas'
+import { useProgress } from './useJob'
 import { useServices } from './useServices'
 
 const IDLE = { status: 'idle' }
-// Of the progress bar. The rest is for keeping what was read.
+// The part of the progress bar that reading the file fills. Saving the area fills the rest.
 const READING_SHARE = 0.75
-// Finer steps would spend the import's time on rendering.
-const PROGRESS_STEPS = 50
 
 const refuseAs = (reason) => (cause) => {
   throw new AreaFileRefusal(reason, { cause })
@@ -32,20 +31,18 @@ async function importFile(file, add, { onProgress, signal }) {
 }
 
 /**
- * Adds an area from a file that the user picks. Leaving the screen cancels it.
+ * Adds an area from a file that the user picks, then calls `onAdded(area)`. Unmounting cancels it.
  * `job.status` is 'idle', 'working' (with `fileName`), 'refused' (with `reason`, and `fileName` if
  * one was picked) or 'added' (with `area`, `addressCount`, `skipped` and `heightDoubt`).
  */
-export function useAreaImport() {
+export function useAreaImport(onAdded) {
   const { filePicker } = useServices()
   const { add } = useAreaActions()
   const [job, setJob] = useState(IDLE)
-  const [progress, setProgress] = useState(0)
+  const [progress, setProgress] = useProgress()
   const running = useRef(null)
 
   useEffect(() => () => running.current?.abort(), [])
-
-  const onProgress = (share) => setProgress(Math.floor(share * PROGRESS_STEPS) / PROGRESS_STEPS)
 
   async function start() {
     if (running.current) return
@@ -57,7 +54,9 @@ export function useAreaImport() {
       if (!file) return
       setProgress(0)
       setJob({ status: 'working', fileName: file.name })
-      setJob({ status: 'added', ...(await importFile(file, add, { onProgress, signal })) })
+      const added = await importFile(file, add, { onProgress: setProgress, signal })
+      setJob({ status: 'added', ...added })
+      onAdded(added.area)
     } catch (error) {
       const reason = error instanceof AreaFileRefusal ? error.reason : 'unreadable'
       setJob(signal.aborted ? IDLE : { status: 'refused', reason, fileName: file?.name })

@@ -15,7 +15,7 @@ export function useProducts() {
     queryKey: ['products', isOnline],
     queryFn: () =>
       isOnline ? pTimeout(billing.getProducts(), { milliseconds: PRODUCTS_LIMIT_MS }) : [],
-    // A price is never shown from memory.
+    // Prices can change, so they are fetched each time that they are shown.
     gcTime: 0,
   })
 
@@ -39,7 +39,7 @@ export function usePurchase() {
     mutationFn: (transact) => (isOnline ? transact().catch(() => 'unavailable') : 'unavailable'),
   })
 
-  /** Asks the client, since a second tap can come before `isWaiting` has rendered. */
+  /** Asks react-query directly, because a second tap can come before `isWaiting` has changed. */
   function startOnce(transact) {
     if (queryClient.isMutating(TRANSACTION) === 0) mutate(transact)
   }

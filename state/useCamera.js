@@ -91,7 +91,7 @@ export function CameraProvider({ children }) {
 /** Where the camera rests, or is flying to. Nothing here changes while a finger moves the map. */
 export const useCamera = () => useContext(CameraContext)
 
-/** Ways to move the camera, and between screen and ground as they are now. These never change. */
+/** Functions that move the camera, or convert between screen and ground. They never change. */
 export const useCameraActions = () => useContext(CameraActionsContext)
 
 /** The moving camera, for the few parts that follow it frame by frame. */

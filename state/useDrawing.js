@@ -18,7 +18,7 @@ import { useSettings } from './useSettings'
 import { useStructures } from './useStructures'
 import { useWorkingCopy } from './useWorkingCopy'
 
-// A house, in round figures, so that a shadow shows from the third corner on.
+// A new drawing starts as tall as a house, so that its shadow shows from the third corner on.
 const FIRST_HEIGHTS = { metric: 10, imperial: 30 }
 // A finger that taps the same spot twice lands about this close.
 const SAME_SPOT_PT = 8

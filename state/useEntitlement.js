@@ -18,7 +18,7 @@ import {
 import { planAllows } from '../utils/plan/Plan'
 import { useIsOnline } from './useIsOnline'
 import { useServices } from './useServices'
-import { useStore, useStored, useStoredValue } from './useStored'
+import { useStore, useStoredUpdate, useStoredValue } from './useStored'
 
 // How long Pro waits for the store before it ends, so that a renewal interrupts nothing.
 const RENEWAL_WAIT_MS = 5000
@@ -71,12 +71,12 @@ function useVerification() {
     return () => clearTimeout(timer)
   }, [isPro, proEnd, now])
 
-  return { isPro, standing: standingAt(entitlement, now), acceptVerdict }
+  return { ...entitlement, isPro, standing: standingAt(entitlement, now), acceptVerdict }
 }
 
 export function EntitlementProvider({ children }) {
-  const { isPro, standing, acceptVerdict } = useVerification()
-  const [{ expiresAt = null, hoursPreviewUsed = false }, update] = useStored('entitlement')
+  const { isPro, standing, expiresAt, hoursPreviewUsed, acceptVerdict } = useVerification()
+  const update = useStoredUpdate('entitlement')
 
   const allows = useCallback(
     (feature, usage) => planAllows({ isPro, hoursPreviewUsed }, feature, usage),
@@ -86,12 +86,22 @@ export function EntitlementProvider({ children }) {
     if (!isPro) update((current) => ({ ...NO_ENTITLEMENT, ...current, hoursPreviewUsed: true }))
   }, [isPro, update])
 
-  const value = { isPro, standing, expiresAt, allows, spendHoursPreview, acceptVerdict }
+  const hasHoursPreview = !isPro && !hoursPreviewUsed
+  const value = {
+    isPro,
+    standing,
+    expiresAt,
+    allows,
+    hasHoursPreview,
+    spendHoursPreview,
+    acceptVerdict,
+  }
   return <EntitlementContext value={value}>{children}</EntitlementContext>
 }
 
 /**
- * `{isPro, standing, expiresAt, allows(feature, usage), spendHoursPreview(), acceptVerdict(owned)}`.
- * utils/plan has the standings and the features.
+ * The user's plan: `isPro`, `standing`, `expiresAt` and `allows(feature, usage)`, whose standings
+ * and features are in utils/plan. A free user `hasHoursPreview` until `spendHoursPreview()`.
+ * `acceptVerdict(owned)` takes the app store's answer to a purchase or a restore.
  */
 export const useEntitlement = () => useContext(EntitlementContext)

@@ -4,7 +4,7 @@ import { createFormat } from '../localization/Format'
 import { useServices } from './useServices'
 import { useSettings } from './useSettings'
 
-/** Words figures in the user's language, units and clock style. See localization/Format.js. */
+/** Formats figures in the user's language, units and clock style. See localization/Format.js. */
 export function useFormat() {
   const { t, i18n } = useTranslation()
   const { device } = useServices()

@@ -8,8 +8,8 @@ export function GestureActivityProvider({ children }) {
 }
 
 /**
- * Lets long jobs give way to a finger. A gesture calls `begin()` and `end()`, and a job asks
- * `isActive()`. None of it renders anything.
+ * Lets long jobs pause during a gesture. A gesture calls `begin()` and `end()`, and a job asks
+ * `isActive()`. None of them causes a render.
  */
 export function useGestureActivity() {
   const activeIds = useContext(ActiveGesturesContext)

@@ -1,4 +1,4 @@
-// Ways to follow the camera while it moves, from the cheapest to the dearest.
+// Hooks that follow the camera while it moves. Those that cause the fewest renders come first.
 
 import { useLayoutEffect, useMemo, useState, useSyncExternalStore } from 'react'
 import { useSharedValue } from 'react-native-reanimated'

@@ -5,7 +5,7 @@ import { useIsOnline } from './useIsOnline'
 import { useServices } from './useServices'
 import { useStored } from './useStored'
 
-// Enough to share one write, and few enough not to hold up a touch.
+// Each batch is saved in one write. A larger one would keep the app from answering touches.
 const ADDRESSES_AT_A_TIME = 10
 
 const PlacesContext = createContext(null)
@@ -28,7 +28,7 @@ function useAddressRetry(places, update) {
     if (found.length > 0) update((list) => withChanges(list, found))
   })
 
-  // Storing one batch changes who is waiting, which starts the next.
+  // Saving one batch changes these ids, which starts the next batch.
   const waitingIds = waiting.map(({ id }) => id).join()
   useEffect(() => {
     if (isOnline && waitingIds) fillIn()

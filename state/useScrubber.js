@@ -22,6 +22,7 @@ function glideTo(instant, position, isHeld) {
   position.set(isNear ? withTiming(instant, glide) : instant)
 }
 
+/** The worklets with which a gesture takes the position over and hands it back. */
 function useGrip({ position, isHeld, onHold, onRelease }) {
   return useMemo(() => {
     function hold() {
@@ -76,7 +77,7 @@ function useMinuteReports(position, isHeld, onMinute) {
 /**
  * `scrubber.position` is the viewed instant as a shared value. It follows `instant`, except
  * between the worklets `scrubber.hold()` and `scrubber.release()`, when a gesture moves it and
- * `onScrub` hears of it. `interrupt()` takes it back from a gesture's momentum.
+ * `onScrub` gets each new minute. `interrupt()` stops a gesture's momentum.
  */
 export function useScrubber(instant, onScrub) {
   const activity = useGestureActivity()

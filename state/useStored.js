@@ -3,7 +3,6 @@ import {
   useCallback,
   useContext,
   useEffect,
-  useEffectEvent,
   useState,
   useSyncExternalStore,
 } from 'react'
@@ -55,16 +54,4 @@ export function useStoredUpdate(name) {
 /** `[value, update]` for a record. */
 export function useStored(name) {
   return [useStoredValue(name), useStoredUpdate(name)]
-}
-
-/** Tells the user, once a launch, when something stored didn't open whole. */
-export function useStorageFaultNotice() {
-  const { t } = useTranslation('storage')
-  const [fault] = useStore().faults
-  const tell = useEffectEvent(() =>
-    showError(t(`notRead.${fault.name}`), t(`reason.${fault.status}`))
-  )
-  useEffect(() => {
-    if (fault) tell()
-  }, [fault])
 }

@@ -32,11 +32,12 @@ export default function Button({
 }) {
   const { surfaceClass, tone } = KINDS[kind]
   const halfClasses = useHalfWidthClasses()
+  const hint = useProHint(isLocked)
   return (
     <Tappable
       aria-label={label}
       aria-busy={isBusy}
-      accessibilityHint={useProHint(isLocked)}
+      accessibilityHint={hint}
       disabled={disabled || isBusy}
       className={`min-h-11 min-w-11 flex-row items-center justify-center gap-2 rounded-xl px-3 py-2 ${surfaceClass} ${isHalf ? halfClasses : ''} ${className}`}
       {...tappableProps}

@@ -20,10 +20,11 @@ export default function DiscButton({
   children,
   ...tappableProps
 }) {
+  const hint = useProHint(isLocked)
   return (
     <Tappable
       aria-label={label}
-      accessibilityHint={useProHint(isLocked)}
+      accessibilityHint={hint}
       className={`h-11 w-11 items-center justify-center rounded-full ${SURFACE_CLASSES[surface]} ${className}`}
       {...tappableProps}
     >

@@ -1,7 +1,7 @@
+import { useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable'
-import { useEffect, useRef, useState } from 'react'
 import Icon from './Icon'
 import Typography from './Typography'
 
@@ -11,7 +11,7 @@ const DELETE_DISTANCE_PT = 96
 /**
  * A list row that a swipe to the left deletes. `onDelete` resolves with whether it did, and the
  * row slides back if not. The row must also offer a button, for those who can't swipe.
- * `children(isSwiping)` draws it: the row follows the pointer, so letting go can count as a press.
+ * `children(isSwiping)` draws the row, which must ignore the press that can end a swipe.
  */
 export default function SwipeToDelete({ itemId, onDelete, children }) {
   const { t } = useTranslation()

@@ -6,10 +6,11 @@ import Typography from './Typography'
 
 /** An icon over its name, sharing a row of the dock equally with its neighbours. */
 export default function ToolButton({ icon, label, isLocked = false, ...tappableProps }) {
+  const hint = useProHint(isLocked)
   return (
     <Tappable
       aria-label={label}
-      accessibilityHint={useProHint(isLocked)}
+      accessibilityHint={hint}
       className='h-12 min-w-11 grow items-center justify-center gap-0.5'
       {...tappableProps}
     >

@@ -6,9 +6,10 @@ import Typography from '../controls/Typography'
 
 /** A row of the legend that is one button: its children on the left, and what it leads to. */
 export default function ActionRow({ action, isLocked = false, onPress, children }) {
+  const hint = useProHint(isLocked)
   return (
     <Tappable
-      accessibilityHint={useProHint(isLocked)}
+      accessibilityHint={hint}
       className='min-h-11 flex-row items-center gap-1'
       onPress={onPress}
     >

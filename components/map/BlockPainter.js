@@ -39,7 +39,7 @@ function toVertices(mesh) {
   return Skia.MakeVertices(VertexMode.Triangles, positions, swatches, undefined, indices)
 }
 
-/** The badge speaks of the ground, which must show in the crosshair even from behind a block. */
+/** The badge describes the ground in the crosshair, so no block may hide that ground. */
 function clipOutCrosshair(canvas, camera, frame) {
   const { x, y } = frame.toLocal(camera)
   const radiusM = CROSSHAIR_RADIUS_PT * metresPerPointAt(camera)

@@ -7,13 +7,13 @@ import { colors } from '../theme'
 /** A point's address over its coordinates. Until there is an address, it says why not. */
 export default function AddressCard({ address, coordinates, isOffline }) {
   const { t } = useTranslation('places')
-  const excuse = isOffline ? t('search:offline') : t('findingAddress')
+  const whyMissing = isOffline ? t('search:offline') : t('findingAddress')
   return (
     <View aria-live='polite' className='rounded-2xl bg-page'>
       <ListRow
         icon={isOffline ? 'cloud-offline-outline' : 'location'}
         iconTone={isOffline ? 'sun' : 'soft'}
-        title={address ?? excuse}
+        title={address ?? whyMissing}
         detail={coordinates}
       >
         {!address && !isOffline && <ActivityIndicator color={colors.muted} />}

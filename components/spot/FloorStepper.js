@@ -12,7 +12,7 @@ function StepButton({ onStep, disabled, ...discProps }) {
   if (isHeld && disabled) setIsHeld(false)
 
   useEffect(() => {
-    if (!isHeld) return undefined
+    if (!isHeld) return
     const timer = setInterval(onStep, REPEAT_MS)
     return () => clearInterval(timer)
   }, [isHeld, onStep])

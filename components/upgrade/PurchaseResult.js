@@ -1,9 +1,9 @@
-import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AccessibilityInfo, View } from 'react-native'
+import { View } from 'react-native'
 import Icon from '../controls/Icon'
 import ListRow from '../controls/ListRow'
 import Typography from '../controls/Typography'
+import { useAnnouncement } from '../controls/useAnnouncement'
 
 const RESULT_ICONS = {
   success: { name: 'checkmark-circle', tone: 'accent' },
@@ -21,10 +21,7 @@ export default function PurchaseResult({ result, isRow = false }) {
   const { name, tone } = RESULT_ICONS[result]
   const title = t(`results.${result}.title`)
   const detail = t(`results.${result}.detail`)
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title)
-  }, [title])
+  useAnnouncement(title)
 
   if (isRow) return <ListRow icon={name} iconTone={tone} title={title} detail={detail} />
   return (

@@ -19,7 +19,7 @@ export default function DrawOverlay() {
   const { pointAt, positionOf } = useCameraActions()
   const drawing = useDrawing()
   const erased = useErasedPrisms()
-  // The outline under a moving finger. The drawing hears of it once, as one step to undo.
+  // The outline during a drag. The drawing gets it only on release, so that one Undo takes it back.
   const [dragged, setDragged] = useState(null)
   const vertices = dragged ?? drawing.vertices
 

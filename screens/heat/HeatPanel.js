@@ -65,7 +65,7 @@ export default function HeatPanel() {
   const showsFigure = isCurrent || (figure && status !== 'computing')
   return (
     <FloatingPanel className='gap-1 px-3 py-2'>
-      {/* The legend speaks of the picture on screen, also while another one is wanted. */}
+      {/* The title describes the picture on screen, even while the next is computed. */}
       <PeriodTitle period={heatMap?.request.period ?? period} />
       {heatMap && <Legend heatMap={heatMap} figure={figure} />}
       {showsFigure && <HeatFigure />}

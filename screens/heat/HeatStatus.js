@@ -7,19 +7,14 @@ import ActionRow from '../../components/heat/ActionRow'
 import { useEntitlement } from '../../state/useEntitlement'
 import { OVERLAY_FEATURES, useHeatMap, useHeatProgress } from '../../state/useHeatMap'
 
-/** Whether this is a free user whose preview is still to be had. */
-export function useHasPreview() {
-  const { isPro, allows } = useEntitlement()
-  return !isPro && allows(OVERLAY_FEATURES.hours)
-}
-
 function Progress() {
   const { t } = useTranslation('heat')
   const { showShadows } = useHeatMap()
+  const share = useHeatProgress()
   return (
     <View className='flex-row items-center gap-2'>
       <View className='flex-1'>
-        <ProgressBar label={t('progress')} share={useHeatProgress()} />
+        <ProgressBar label={t('progress')} share={share} />
       </View>
       <Button kind='secondary' label={t('common:cancel')} isCompact onPress={showShadows} />
     </View>
@@ -29,11 +24,11 @@ function Progress() {
 /** Why the heat map isn't current and what to do about it, on the map and in the Layers sheet. */
 export default function HeatStatus() {
   const { t } = useTranslation('heat')
-  const { allows } = useEntitlement()
-  const { choice, status, staleness, run } = useHeatMap()
+  const { allows, hasHoursPreview } = useEntitlement()
+  const { choice, status, run } = useHeatMap()
   const isLocked = !allows(OVERLAY_FEATURES[choice.overlay])
-  const isPreview = useHasPreview() && !isLocked
-  const isStale = status === staleness
+  const isPreview = hasHoursPreview && !isLocked
+  const isStale = status === 'moved' || status === 'outdated'
 
   if (status === 'computing') return <Progress />
   // A button that spends the preview always says so.

@@ -1,20 +1,18 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ActivityIndicator, View } from 'react-native'
+import { View } from 'react-native'
 import DiscButton from '../../components/controls/DiscButton'
 import ArcIcon from '../../components/home/ArcIcon'
-import { colors } from '../../components/theme'
 import { useGatedButton } from '../../state/useGate'
 import { useHeatMap } from '../../state/useHeatMap'
-import { useLocation } from '../../state/useLocation'
 import HeatPanel from '../heat/HeatPanel'
 import DaylightShortcut from '../time/DaylightShortcut'
 import SunArcPanel from '../time/SunArcPanel'
+import LocateButton from './LocateButton'
 
 /** What floats above the dock: the sun arc, the heat map's panel and two round buttons. */
 export default function MapControls() {
   const { t } = useTranslation('home')
-  const { isLocating, locate } = useLocation()
   const [wantsArc, setWantsArc] = useState(false)
   const arcButton = useGatedButton('sunArc', () => setWantsArc(true))
   const isArcOpen = wantsArc && !arcButton.isLocked
@@ -39,15 +37,7 @@ export default function MapControls() {
           >
             <ArcIcon />
           </DiscButton>
-          <DiscButton
-            label={t('locate')}
-            icon='locate'
-            surface='floating'
-            aria-busy={isLocating}
-            onPress={locate}
-          >
-            {isLocating ? <ActivityIndicator color={colors.white} /> : null}
-          </DiscButton>
+          <LocateButton />
         </View>
       </View>
     </View>

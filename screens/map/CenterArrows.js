@@ -28,7 +28,7 @@ export default function CenterArrows() {
   const tiltDeg = useLiveAngleDeg('tiltDeg')
 
   const horizonArrows = useMemo(() => horizonArrowsOf(daylight, camera), [daylight, camera])
-  // They would cover a drawing's corners and lengths.
+  // Arrows would cover a drawing's corners and lengths.
   if (isDrawing) return <DirectionArrows arrows={[]} />
 
   const sunArrows = isSunUp(sun) ? [{ kind: 'sun', bearingDeg: sun.azimuthDeg }] : []

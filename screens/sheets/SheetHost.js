@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native'
 import { OwnSheetContext, useSheetStack } from '../../state/useSheet'
+import CorrectHeightSheet from './CorrectHeightSheet'
 import DateSheet from './DateSheet'
 import LayersSheet from './LayersSheet'
 import LegalSheet from './LegalSheet'
 import RenameAreaSheet from './RenameAreaSheet'
 import RenamePlaceSheet from './RenamePlaceSheet'
 import ReportSheet from './ReportSheet'
-import CorrectHeightSheet from './CorrectHeightSheet'
 import SavePlaceSheet from './SavePlaceSheet'
 import UpgradeSheet from './UpgradeSheet'
 
@@ -38,7 +38,7 @@ export default function SheetHost() {
     return (
       <View
         key={id}
-        // Or a phone would reattach the sheet's views each time that it is hidden or shown.
+        // Otherwise a phone would reattach the sheet's views each time that it is hidden or shown.
         collapsable={false}
         aria-hidden={!isInFront}
         style={[StyleSheet.absoluteFill, isInFront ? styles.inFront : styles.behind]}
