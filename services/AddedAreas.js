@@ -59,7 +59,12 @@ export function createAddedAreas(files) {
     await clearScratch()
   }
 
-  const rename = ({ number }, name) => files.writeText(pathOf(number, NAME_FILE), name)
+  async function rename({ number }, name) {
+    // A write empties its file first, so a full disk is met on a file that doesn't matter.
+    await files.writeText(pathOf(SCRATCH, NAME_FILE), name)
+    await clearScratch()
+    await files.writeText(pathOf(number, NAME_FILE), name)
+  }
 
   return { openAll, add, rename, remove }
 }

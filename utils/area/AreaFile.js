@@ -2,7 +2,7 @@
 
 import { bboxOf } from '../geo/Bbox'
 import { runInSlices } from '../jobs/Slices'
-import { stage } from '../jobs/Steps'
+import { mapInSteps, stage } from '../jobs/Steps'
 import { buildingCastersOf } from './Buildings'
 import { featuresIn } from './Formats'
 import { findHeightDoubt } from './HeightDoubt'
@@ -32,9 +32,9 @@ function creditFor(features) {
 }
 
 /** The ground that an extract was cut from. Beyond it, buildings are missing rather than absent. */
-function cutExtentOf(outlines) {
+function* cutExtentOf(outlines) {
   if (outlines.length < MIN_EXTRACT_BUILDINGS) return undefined
-  return bboxOf(outlines.map(({ middle }) => [middle.lon, middle.lat]))
+  return bboxOf(yield* mapInSteps(outlines, ({ middle }) => [middle.lon, middle.lat]))
 }
 
 function reasonForNoCasters({ hasProjectedShapes, skipped }) {
@@ -60,7 +60,7 @@ function* readInSteps(text) {
     skipped,
     heightDoubt,
     credit,
-    surveyedBbox: statedBbox ?? cutExtentOf(outlines),
+    surveyedBbox: statedBbox ?? (yield* stage(1, 1, cutExtentOf(outlines))),
   }
 }
 

@@ -88,6 +88,20 @@ describe('OpenStreetMap exports', () => {
     expect(await idsIn(edited)).not.toContain('way/1')
   })
 
+  test('buildings drawn in two of an editor’s files do not share an id', async () => {
+    const [house] = await idsIn(xml.replace('<way id="1">', '<way id="-1">'))
+    expect(await idsIn(xml.replace('<way id="2">', '<way id="-1">'))).not.toContain(house)
+  })
+
+  test('a house takes its street from the relation that lists it', async () => {
+    const house = { type: 'node', id: 77, lat: 45.76, lon: 4.84, tags: { 'addr:housenumber': '3' } }
+    const tags = { type: 'associatedStreet', name: 'Rue Basse' }
+    const street = { type: 'relation', id: 78, tags, members: [{ type: 'node', ref: 77 }] }
+    const elements = [house, street, ...JSON.parse(fixture('block-overpass.json')).elements]
+    const [address] = (await readAreaFile(JSON.stringify({ elements }))).addresses
+    expect(address).toMatchObject({ street: 'Rue Basse', number: '3' })
+  })
+
   test('Overpass XML with positions in its ways needs no nodes', async () => {
     const corners = ['0 0', '0 1', '1 1', '0 0'].map((corner) =>
       corner.replace(/(.) (.)/, '<nd lat="45.760$1" lon="4.840$2"/>')

@@ -3,6 +3,9 @@
 
 import { UNITS_PER_DEGREE } from './Footprints'
 
+// An editor numbers what was never uploaded from -1 down, anew in each file.
+const LASTING_ID = /\/\d+$/
+
 const toShortText = (degrees) => Math.round(degrees * UNITS_PER_DEGREE).toString(36)
 
 /** The id of a caster whose first corner is at this position. */
@@ -14,7 +17,7 @@ export function idAt(position) {
 export function createIdMaker() {
   const useCounts = new Map()
   return (osmId, footprint) => {
-    const id = osmId ?? idAt(footprint[0][0])
+    const id = LASTING_ID.test(osmId) ? osmId : idAt(footprint[0][0])
     const useCount = (useCounts.get(id) ?? 0) + 1
     useCounts.set(id, useCount)
     return useCount === 1 ? id : `${id}#${useCount}`

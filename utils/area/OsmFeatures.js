@@ -53,6 +53,16 @@ function geometryOf(element, index) {
   return type === 'relation' ? multipolygonGeometry(element, index) : wayGeometry(element, index)
 }
 
+/** In France, many houses name no street: a relation lists them under its name. */
+function streetsByMemberId(relations) {
+  const streets = new Map()
+  for (const { tags, members = [] } of relations) {
+    if (tags?.type !== 'associatedStreet') continue
+    for (const { type, ref } of members) streets.set(`${type}/${ref}`, tags.name)
+  }
+  return streets
+}
+
 /** An editor's file has one set of bounds for each download. */
 function statedBboxOf(bounds) {
   const corners = [bounds ?? []].flat().flatMap(({ minlon, minlat, maxlon, maxlat }) => [
@@ -67,22 +77,25 @@ export function* osmFeaturesOf({ elements, bounds, remark }) {
   // Overpass ends a query that ran out of time or memory with a well-formed, partial answer.
   if (/runtime error/.test(remark)) throw new AreaFileRefusal('damaged')
 
-  const index = { nodes: new Map(), ways: new Map() }
+  const index = { nodes: new Map(), ways: new Map(), relations: [] }
   // By id, as Overpass repeats an element that two parts of a query find.
   const tagged = new Map()
   function note(element) {
     const type = plain(element?.type)
     if (type === 'node') index.nodes.set(String(element.id), element)
     if (type === 'way') index.ways.set(String(element.id), element)
+    if (type === 'relation') index.relations.push(element)
     if (element?.tags) tagged.set(`${type}/${element.id}`, element)
   }
   yield* stage(0, 0.3, forEachInSteps(elements, note))
 
+  const streets = streetsByMemberId(index.relations)
   const features = []
   function convert([id, element]) {
     const tags = tagsOf(element.tags)
     const isGrouping = plain(element.type) === 'relation' && plain(tags.type) !== 'multipolygon'
     if (isGrouping || !isOfUse(tags)) return
+    if (streets.has(id)) tags.addr_street ??= streets.get(id)
     features.push({ id, tags, geometry: geometryOf(element, index) })
   }
   yield* stage(0.3, 1, forEachInSteps([...tagged], convert))

@@ -71,8 +71,9 @@ function* halve(casters) {
   const middle = (lowest[axis] + highest[axis]) / 2
   const isOnePile = middle === highest[axis]
   const halves = [[], []]
-  casters.forEach((caster, index) => {
-    const isInFirst = isOnePile ? index % 2 === 0 : firstCornerOf(caster)[axis] <= middle
+  yield* forEachInSteps(casters, (caster) => {
+    const areEven = halves[0].length === halves[1].length
+    const isInFirst = isOnePile ? areEven : firstCornerOf(caster)[axis] <= middle
     halves[isInFirst ? 0 : 1].push(caster)
   })
   return halves

@@ -4,7 +4,7 @@
 import { bboxContains } from '../geo/Bbox'
 import { bboxAround, distanceBetweenM } from '../geo/Distance'
 import { hasWordStarting } from './Folding'
-import { matchNames } from './NameIndex'
+import { matchNames, startsAnyName } from './NameIndex'
 
 // Wider than the largest city, so the first look meets every town that could hold the point.
 const FIRST_LOOK_M = 30000
@@ -52,9 +52,12 @@ export function openGazetteer({ towns, regions, countries, nameIndex }) {
    * is, as in "paris texas": the longest name that finds anything wins.
    */
   function matchTowns(words) {
-    for (let nameLength = words.length; nameLength > 0; nameLength--) {
+    const nameOf = (length) => words.slice(0, length).join(' ')
+    let longest = 0
+    while (longest < words.length && startsAnyName(nameIndex, nameOf(longest + 1))) longest++
+    for (let nameLength = longest; nameLength > 0; nameLength--) {
       const whereWords = words.slice(nameLength)
-      const matches = [...matchNames(nameIndex, words.slice(0, nameLength).join(' '))]
+      const matches = [...matchNames(nameIndex, nameOf(nameLength))]
         .map(([id, matchPoints]) => ({ town: townOf(id), matchPoints }))
         .filter(({ town }) => whereWords.every((word) => saysWhere(word, town)))
       if (matches.length > 0) return matches

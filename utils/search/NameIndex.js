@@ -40,6 +40,10 @@ function linesStarting(shelf, start) {
   return lines
 }
 
+export function startsAnyName(index, text) {
+  return Boolean(index[shelfOf(text)]?.includes(`\n${text}`))
+}
+
 /** The towns with a name that starts with folded text: a Map from town number to match points. */
 export function matchNames(index, text) {
   const shelf = index[shelfOf(text)] ?? ''
@@ -48,7 +52,6 @@ export function matchNames(index, text) {
     pointsByTown.set(townId, Math.max(points, pointsByTown.get(townId) ?? 0))
   }
   for (const { kind, townId } of linesStarting(shelf, text)) note(townId, MATCH_POINTS[kind].start)
-  if (pointsByTown.size === 0) return pointsByTown
   // Looked for apart, so that a village is found by its whole name however many cities start so.
   for (const { kind, townId } of linesStarting(shelf, `${text}\t`)) {
     note(townId, MATCH_POINTS[kind].whole)
