@@ -1,5 +1,5 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query'
-import { useForgetCasters } from './useCasters'
+import { useForgetCasters } from './useSceneQuery'
 import { useServices } from './useServices'
 
 const NONE_YET = { areas: [], hasUnreadable: false }

@@ -5,8 +5,8 @@ import { readBadge } from './support/badge'
 import { boxCaster } from './support/casters'
 import { MAP_CENTER, panMap, pinchMap } from './support/gestures'
 import { readOverlay } from './support/pixels'
-import { PARIS } from './support/places'
-import { press, renderApp } from './support/renderApp'
+import { makePlaces, PARIS } from './support/places'
+import { press, renderApp, settle } from './support/renderApp'
 
 // The sun is due south and 17.7° high, so a shadow is 3.1 times as long as its caster is tall.
 const MIDWINTER_NOON = '2027-12-21T12:49:00+01:00'
@@ -14,11 +14,17 @@ const FAR_MAST = boxCaster({ center: PARIS, northM: -1950, widthM: 60, heightM: 
 const SHED = boxCaster({ center: PARIS, eastM: 50, heightM: 3 })
 // At street zoom this takes the centre 1,020 m north, into another scene.
 const PAN_TO_NEXT_SCENE = { y: 1300 }
+const SCATTERED_PLACES = makePlaces(3).map((place, index) => ({ ...place, lon: index }))
 
-async function renderParis(casters) {
+async function renderParis(casters, options) {
   const casterSource = createFakeCasterSource(casters)
-  await renderApp({ at: PARIS, now: MIDWINTER_NOON, casterSource })
+  await renderApp({ at: PARIS, now: MIDWINTER_NOON, casterSource, ...options })
   return casterSource
+}
+
+function countScenesInMemory() {
+  const { client } = screen.UNSAFE_getByType(QueryClientProvider).props
+  return client.getQueriesData({ queryKey: ['scene'] }).length
 }
 
 const neverAnswer = (source) => jest.spyOn(source, 'load').mockReturnValue(new Promise(() => {}))
@@ -69,10 +75,24 @@ test('a failed load can be tried again from its banner', async () => {
   expect(readBadge().light).toBe('In sun')
 })
 
-test('only the present scene and its casters stay in memory after long pans', async () => {
+test('only the present scene stays in memory after long pans', async () => {
   await renderParis([SHED])
   for (let pan = 0; pan < 4; pan++) await panMap(PAN_TO_NEXT_SCENE)
-  const { client } = screen.UNSAFE_getByType(QueryClientProvider).props
-  const countKept = (name) => client.getQueriesData({ queryKey: [name] }).length
-  expect(['scene', 'casters'].map(countKept)).toEqual([1, 1])
+  expect(countScenesInMemory()).toBe(1)
+})
+
+test('the list of places holds on to no scene of theirs', async () => {
+  await renderParis([SHED], { stored: { places: SCATTERED_PLACES } })
+  await press('Places')
+  await settle()
+  expect(countScenesInMemory()).toBe(1)
+})
+
+test('opening the list of places again loads nothing', async () => {
+  const source = await renderParis([SHED], { stored: { places: SCATTERED_PLACES } })
+  await press('Places')
+  await press('Back')
+  const load = jest.spyOn(source, 'load')
+  await press('Places')
+  expect(load).not.toHaveBeenCalled()
 })

@@ -1,4 +1,4 @@
-// What a scrub and a pan may cost, in renders and in Skia objects.
+// What a launch, a scrub and a pan may cost: in files parsed, renders and Skia objects.
 
 import { Skia } from '@shopify/react-native-skia'
 import { screen } from '@testing-library/react-native'
@@ -49,6 +49,15 @@ async function wanderAndReturn() {
     await panMap({ x: sign * 1000 })
   }
 }
+
+test('a launch parses neither the gazetteer nor the tiles of another area', async () => {
+  const isParsed = (name) => require.resolve(`../assets/data/${name}.json`) in require.cache
+
+  await renderApp({ at: BERLIN })
+
+  const files = ['gazetteer', 'areas/berlin/names-0', 'areas/berlin/tile-0', 'areas/monaco/tile-0']
+  expect(files.filter(isParsed)).toEqual(['areas/berlin/tile-0'])
+})
 
 test('not even the first scrub re-renders the map or its controls', async () => {
   const parts = [MapScreen, MapLayers, FakeMapView, MapControls, MapToolbar, DaylightReadout]
