@@ -86,6 +86,14 @@ test('the whole of a pin’s target has a background, without which Android taps
   })
 })
 
+test('text that changes by itself is a live region under Android’s name for it', async () => {
+  await openAsPro()
+  await press('Draw')
+  const liveTexts = findViews(({ type, props }) => type === 'Text' && props['aria-live'])
+  const regions = liveTexts.map(({ props }) => props.accessibilityLiveRegion)
+  expect(new Set(regions)).toEqual(new Set(['polite']))
+})
+
 describe('under the open report', () => {
   // The map that tests are given, over the dock.
   const PHONE = { width: 390, height: 806 }

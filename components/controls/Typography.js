@@ -43,6 +43,8 @@ export default function Typography({
       className={`${VARIANT_CLASSES[variant]} ${TONE_CLASSES[tone]} ${className}`}
       maxFontSizeMultiplier={isCompact ? MAX_COMPACT_TEXT_SCALE : MAX_TEXT_SCALE}
       style={[TABULAR_NUMERALS, style]}
+      // Unlike View, a phone's Text doesn't know `aria-live`.
+      accessibilityLiveRegion={textProps['aria-live']}
       {...textProps}
     />
   )
