@@ -19,7 +19,7 @@ function OnSwitch({ label, isOn, onToggle }) {
       role='switch'
       aria-label={label}
       aria-checked={isOn}
-      className='min-h-11 justify-center pr-4'
+      className='min-h-11 min-w-11 justify-center pr-4'
       onPress={onToggle}
     >
       <View aria-hidden pointerEvents='none'>
