@@ -9,7 +9,7 @@ import Wordmark from '../components/home/Wordmark'
 import { LANGUAGE_NAMES } from '../localization/i18n'
 import { useServices } from '../state/useServices'
 import { useSettings } from '../state/useSettings'
-import PlanGroup from './settings/PlanGroup'
+import PlanGroup from './upgrade/PlanGroup'
 
 function ChoiceGroup({ title, ...choice }) {
   return (

@@ -62,7 +62,7 @@ export function useSuggestions(text, { lat, lon }) {
     ...useQuestions().search(text, { lat, lon }),
     enabled: text !== '',
     placeholderData: text === '' ? undefined : keepPreviousData,
-    // Kept longer, the streets of a deleted area would flash up in a repeated search.
+    // A cached answer would briefly show the streets of an area that has since been deleted.
     gcTime: 0,
   })
   return { suggestions: data ?? [], isSearching: isFetching, isOffline: isError }

@@ -6,21 +6,18 @@ import {
   drawOutline,
   IN_SHADOW,
   overlayAt,
+  renderSite,
   SITE,
   SITE_CORNERS,
-  SOLAR_NOON,
   storedStructure,
   TOWER,
 } from './support/drawing'
 import { drag } from './support/gestures'
-import { press, renderApp, settle, typeInto } from './support/renderApp'
+import { press, pressInTurn, settle, typeInto } from './support/renderApp'
 import { readStored } from './support/stored'
 
-const launchWith = (structures, options) =>
-  renderApp({ owns: 'lifetime', now: SOLAR_NOON, casters: [], stored: { structures }, ...options })
-
 async function openList(structures, options) {
-  const services = await launchWith(structures, options)
+  const services = await renderSite({ stored: { structures }, ...options })
   await press('Settings')
   await press('Structures')
   return services
@@ -41,8 +38,8 @@ test('pressing a structure flies the map onto it', async () => {
 })
 
 test('a structure shown by way of the Draw tool comes with the timeline', async () => {
-  await launchWith([TOWER])
-  for (const name of ['Draw', 'Structures', 'Tower, 60 m tall']) await press(name)
+  await renderSite({ stored: { structures: [TOWER] } })
+  await pressInTurn('Draw', 'Structures', 'Tower, 60 m tall')
   expect(screen.getByRole('adjustable', { name: 'Timeline' })).toBeOnTheScreen()
 })
 
@@ -93,7 +90,7 @@ describe('editing', () => {
   })
 
   test('asks before it replaces an unsaved drawing', async () => {
-    await launchWith([TOWER])
+    await renderSite({ stored: { structures: [TOWER] } })
     await drawOutline([[50, 50]], '5')
     await press('Structures')
     await press('Edit Tower')

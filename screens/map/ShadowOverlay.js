@@ -12,7 +12,7 @@ import { useOverlayPictures } from './useOverlayPictures'
 
 const EMPTY_SCENE = buildScene([], { lat: 0, lon: 0 })
 
-// Apart from the overlay, so that a new minute swaps a picture and leaves the canvas as it is.
+// Memoised, so that a new minute only swaps a picture and doesn't render the canvas again.
 const OverlayCanvas = memo(function OverlayCanvas({
   origin,
   isNight,

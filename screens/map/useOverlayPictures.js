@@ -40,7 +40,7 @@ function useRoofShadows(scene, sun, surface) {
   return picture
 }
 
-/** Drawn afresh for each tilted frame. None stand on a photo, which they would hide. */
+/** The 3D blocks, redrawn for each tilted frame. Satellite has none: they would hide the photo. */
 function useBlocks(scene, { sun, surface, hasCrosshair }) {
   const rig = useCameraRig()
   const { picture, redraw } = useRedrawablePicture()

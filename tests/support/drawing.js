@@ -9,7 +9,7 @@ import { readOverlay } from './pixels'
 import { press, renderApp, typeInto } from './renderApp'
 
 // The sun is due south and 61° high, so a shadow points north and is 0.56 of the height long.
-export const SOLAR_NOON = '2027-06-21T13:08:00+02:00'
+const SOLAR_NOON = '2027-06-21T13:08:00+02:00'
 // Its north wall is 10 m south of the centre. At 60 m tall it shades up to 23 m north of it.
 export const SITE = { northM: -25, widthM: 60, depthM: 30 }
 export const SITE_CORNERS = boxCorners(SITE)

@@ -9,12 +9,17 @@ import { EVEN_IF_COVERED, press, renderApp } from './renderApp'
 
 export const ROOF = { northM: -50 }
 export const TREE = { eastM: 60, northM: 80 }
+export const UNCOVERED = { eastM: -120, northM: 225 }
 
 /** A long block 40 m tall, whose north wall is 30 m south of the map's centre, and one tree. */
 const TOWN = [
   boxCaster({ center: BERLIN, ...ROOF, widthM: 200, depthM: 40, heightM: 40 }),
   treeCaster({ center: BERLIN, ...TREE }),
 ]
+
+export const PRO = { owns: 'lifetime' }
+// The block then shades the 160 m to its north all day.
+export const MIDWINTER = { now: '2027-12-21T12:00:00+01:00' }
 
 export const renderTown = (options) => renderApp({ casters: TOWN, ...options })
 

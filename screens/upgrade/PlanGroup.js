@@ -8,7 +8,7 @@ import PurchaseResult from '../../components/upgrade/PurchaseResult'
 import { usePurchase } from '../../state/useBilling'
 import { useEntitlement } from '../../state/useEntitlement'
 import { useSheet } from '../../state/useSheet'
-import PlanStatus from '../upgrade/PlanStatus'
+import PlanStatus from './PlanStatus'
 
 /** The purchase status, with Upgrade and Restore. */
 export default function PlanGroup() {
