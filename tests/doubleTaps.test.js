@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native'
+import { getBadge } from './support/badge'
 import { TOWER } from './support/drawing'
 import { makePlaces } from './support/places'
 import { press, renderApp, settle } from './support/renderApp'
@@ -27,4 +28,24 @@ test('a double tap deletes one read-only place', async () => {
   await press('Places')
   await doubleTap('Delete Place 5', 'Delete Place 4')
   expect(await readStored(storage, 'places')).toEqual(makePlaces(4))
+})
+
+describe('a sheet’s backdrop', () => {
+  async function tapBadgeThenBackdrop(pauseMs) {
+    await renderApp({ casters: [] })
+    fireEvent.press(getBadge())
+    await settle(pauseMs)
+    fireEvent.press(screen.getByTestId('sheet-backdrop', { includeHiddenElements: true }))
+    await settle()
+  }
+
+  test('ignores the second tap of the double tap that opened it', async () => {
+    await tapBadgeThenBackdrop(0)
+    expect(screen.getByRole('heading', { name: 'Spot report' })).toBeOnTheScreen()
+  })
+
+  test('closes it after that', async () => {
+    await tapBadgeThenBackdrop(1000)
+    expect(screen.queryByRole('heading', { name: 'Spot report' })).toBeNull()
+  })
 })

@@ -1,3 +1,4 @@
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native'
 import Modal from 'react-native-modal'
@@ -41,6 +42,8 @@ export default function SheetFrame({
   const frame = useSafeAreaFrame()
   const durationMs = useReducedMotion() ? INSTANT_MS : SLIDE_MS
   const scrollOnGrowth = useScrollOnGrowth()
+  // Until then, a touch on the backdrop is the second half of the double tap that opened the sheet.
+  const [hasSlidIn, setHasSlidIn] = useState(false)
 
   return (
     <Modal
@@ -50,7 +53,14 @@ export default function SheetFrame({
       coverScreen={false}
       deviceWidth={frame.width}
       deviceHeight={frame.height}
-      customBackdrop={<Pressable aria-hidden className='flex-1 bg-backdrop' onPress={onDismiss} />}
+      customBackdrop={
+        <Pressable
+          aria-hidden
+          testID='sheet-backdrop'
+          className='flex-1 bg-backdrop'
+          onPress={() => hasSlidIn && onDismiss()}
+        />
+      }
       backdropOpacity={showsMap ? 0.1 : 1}
       animationInTiming={durationMs}
       animationOutTiming={durationMs}
@@ -58,6 +68,7 @@ export default function SheetFrame({
       backdropTransitionOutTiming={durationMs}
       useNativeDriver
       onBackButtonPress={takesBackButton ? onDismiss : null}
+      onModalShow={() => setHasSlidIn(true)}
       onModalHide={onHidden}
       style={styles.modal}
     >
