@@ -1,6 +1,6 @@
 import { createContext, useContext, useEffect, useMemo, useReducer } from 'react'
 import { useTranslation } from 'react-i18next'
-import { figureAt, isOnHeatMap, stalenessOf } from '../utils/heatMap/HeatMap'
+import { figureAt, hasHoursAt, stalenessOf } from '../utils/heatMap/HeatMap'
 import { reduceHeat, restoreHeat, statusOf } from '../utils/heatMap/HeatState'
 import { coverageAt } from '../utils/shadow/Coverage'
 import { showError } from './Notices'
@@ -53,8 +53,8 @@ export function HeatMapProvider({ children }) {
   const { request, obstacle } = useHeatRequest(choice)
   const staleness = latest && stalenessOf(latest, request)
   const status = statusOf(state, { isPro, obstacle, staleness })
-  // The bare map beyond a heat map would read as sunshine, so the shadows come back there.
-  const isLeftBehind = latest && status !== 'computing' && !isOnHeatMap(latest, request.point)
+  // Where an old heat map has nothing to say, the bare map would read as sunshine: shadows return.
+  const isLeftBehind = staleness && status !== 'computing' && !hasHoursAt(latest, request.point)
   const heatMap = isLeftBehind ? null : latest
 
   // The scene holds the outline being drawn, which changes with every corner.

@@ -57,6 +57,11 @@ describe('bundled areas', () => {
     expect(screen.getByText('© OpenStreetMap contributors')).toBeOnTheScreen()
   })
 
+  test('Eugene says that it has trees only', async () => {
+    await renderApp({ at: { lat: 44.0508, lon: -123.0713 } })
+    expect(screen.getByText('Trees only: buildings are missing here')).toBeVisible()
+  })
+
   test('Monaco says that hills are not modelled', async () => {
     await renderApp({ at: { lat: 43.7394, lon: 7.4272 } })
     expect(screen.getByText('Hills are not modelled')).toBeOnTheScreen()
@@ -122,6 +127,15 @@ describe('adding a file', () => {
     await press('Back')
     await press('Back')
     expect(readBadge().light).toMatch(/^In (sun|shade)$/)
+  })
+
+  test('its shadows take the place of a heat map that had no data', async () => {
+    const { filePicker } = await renderApp({ at: TOWN_CENTER })
+    await runPreview()
+    filePicker.choose(TOWN_FILE)
+    for (const name of [NO_DATA, 'Add an area', 'Choose a file', 'Show on the map'])
+      await press(name)
+    expect(readOverlay()(MAP_CENTER)).toBe('shadow')
   })
 
   test('the map stays on a spot that the file covers', async () => {

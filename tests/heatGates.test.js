@@ -62,6 +62,15 @@ describe('the free preview', () => {
     expect(queryUpgradeSheet()).toBeNull()
   })
 
+  test('does not hide that a heat map left over from Pro is out of date', async () => {
+    const services = await renderTown({ owns: 'subscription' })
+    await press('Date')
+    await press(/^December solstice/)
+    await chooseLayers('Hours of sun')
+    await endSubscription(services)
+    expect(screen.getByText('Out of date')).toBeOnTheScreen()
+  })
+
   test('opens Upgrade when asked to update', async () => {
     await renderTown()
     await runPreview()

@@ -25,6 +25,7 @@ export default {
     loadFailed: 'Building data didn’t load',
     noData: 'No building data here',
     zoomedOut: 'Zoom in to see shadows',
+    treesOnly: 'Trees only: buildings are missing here',
     drawingsOnly: 'Using your drawings only',
     seeAreas: 'See areas with shadows, or add yours',
   },

@@ -25,6 +25,7 @@ export default {
     loadFailed: 'No se pudieron cargar los edificios',
     noData: 'Aquí no hay datos de edificios',
     zoomedOut: 'Acerca el mapa para ver las sombras',
+    treesOnly: 'Solo árboles: aquí faltan los edificios',
     drawingsOnly: 'Solo se usan tus dibujos',
     seeAreas: 'Ver las zonas o añadir la tuya',
   },

@@ -25,6 +25,7 @@ export default {
     loadFailed: 'Les bâtiments n’ont pas pu être chargés',
     noData: 'Pas de données de bâtiments ici',
     zoomedOut: 'Zoomez pour voir les ombres',
+    treesOnly: 'Arbres seulement : il manque les bâtiments',
     drawingsOnly: 'Seuls vos dessins sont pris en compte',
     seeAreas: 'Voir les zones, ou ajouter la vôtre',
   },

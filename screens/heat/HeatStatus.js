@@ -31,11 +31,11 @@ export default function HeatStatus() {
   const isStale = status === 'moved' || status === 'outdated'
 
   if (status === 'computing') return <Progress />
+
   // A button that spends the preview always says so.
-  if (status === 'idle' || (isStale && isPreview)) {
-    const label = t(isPreview ? 'usePreview' : 'calculate')
-    return <Button label={label} isLocked={isLocked} isCompact onPress={run} />
-  }
+  const label = t(isPreview ? 'usePreview' : 'calculate')
+  const button = <Button label={label} isLocked={isLocked} isCompact onPress={run} />
+  if (status === 'idle') return button
 
   const message = (
     <Typography variant='body' tone='sun' isCompact aria-live='polite'>
@@ -43,6 +43,14 @@ export default function HeatStatus() {
     </Typography>
   )
   if (!isStale) return message
+  if (isPreview) {
+    return (
+      <>
+        {message}
+        {button}
+      </>
+    )
+  }
   return (
     <ActionRow action={t('update')} isLocked={isLocked} onPress={run}>
       {message}

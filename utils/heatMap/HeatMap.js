@@ -57,12 +57,18 @@ export function stalenessOf({ request: made }, wanted) {
   }
   const isSameSide = (side) =>
     Math.abs(made.bounds[side] - wanted.bounds[side]) <= SAME_VIEW_WITHIN_M
-  const isSameData = made.scene.mappedGroups === wanted.scene?.mappedGroups
-  return isSameData && SIDES.every(isSameSide) ? null : 'moved'
+  const { lat, lon } = made.scene.origin
+  const isSameOrigin = lat === wanted.scene?.origin.lat && lon === wanted.scene.origin.lon
+  return isSameOrigin && SIDES.every(isSameSide) ? null : 'moved'
 }
 
-export function isOnHeatMap({ request: { scene }, grid }, point) {
+function isOnHeatMap({ request: { scene }, grid }, point) {
   return boundsContain(grid, scene.frame.toLocal(point))
+}
+
+/** False off the heat map, and on its uncovered ground. */
+export function hasHoursAt(heatMap, point) {
+  return isOnHeatMap(heatMap, point) && coverageAt(heatMap.request.scene, point) !== 'none'
 }
 
 /**
@@ -74,7 +80,7 @@ export function figureAt(heatMap, point) {
   const { steps } = heatMap
   const { scene } = heatMap.request
   if (!isOnHeatMap(heatMap, point)) return null
-  if (coverageAt(scene, point) === 'none') return { point, hours: null }
+  if (!hasHoursAt(heatMap, point)) return { point, hours: null }
   const hours = sunHoursAt(scene, point, steps)
   const yearHours = steps.daysInYear ? hours * steps.daysInYear : null
   return { point, surface: surfaceAt(scene, point).kind, hours, yearHours }

@@ -89,6 +89,11 @@ describe('a heat map', () => {
     expect(stalenessOf(heatMap, { ...REQUEST, areas: [{ id: 'town', name: 'Home' }] })).toBeNull()
   })
 
+  test('stays current when the same place is loaded again', () => {
+    const reloaded = { ...scene, mappedGroups: [...scene.mappedGroups] }
+    expect(stalenessOf(heatMap, { ...REQUEST, scene: reloaded })).toBeNull()
+  })
+
   test('stays current when the view differs by a rounding', () => {
     expect(stalenessOf(heatMap, { ...REQUEST, ...widerBy(0.2) })).toBeNull()
   })
