@@ -1,7 +1,8 @@
 import { Skia } from '@shopify/react-native-skia'
 import * as fc from 'fast-check'
-import { between, VIEWPORT } from '../../tests/support/cameras'
+import { VIEWPORT } from '../../tests/support/cameras'
 import { pixelsDrawnBy } from '../../tests/support/pixels'
+import { anyBetween } from '../../tests/support/random'
 import { REFERENCE_CENTER, referenceCasters } from '../../tests/support/referenceScene'
 import { sceneryIn } from '../../utils/blocks/Scenery'
 import { groundMatrixOf } from '../../utils/camera/Ground'
@@ -16,14 +17,14 @@ const scene = buildScene(referenceCasters, REFERENCE_CENTER)
 
 const anyCameraOverTown = fc
   .record({
-    x: between(-100, 100),
-    y: between(-100, 100),
-    zoom: between(17, 19),
-    headingDeg: between(0, 360),
-    tiltDeg: fc.oneof(fc.constant(0), between(0, 55)),
+    x: anyBetween(-100, 100),
+    y: anyBetween(-100, 100),
+    zoom: anyBetween(17, 19),
+    headingDeg: anyBetween(0, 360),
+    tiltDeg: fc.oneof(fc.constant(0), anyBetween(0, 55)),
   })
   .map(({ x, y, ...fields }) => ({ ...scene.frame.toLatLon({ x, y }), ...fields }))
-const anySun = fc.record({ azimuthDeg: between(0, 360), elevationDeg: between(0.2, 60) })
+const anySun = fc.record({ azimuthDeg: anyBetween(0, 360), elevationDeg: anyBetween(0.2, 60) })
 const anyPixel = fc.record({ x: fc.nat(VIEWPORT.widthPt - 1), y: fc.nat(VIEWPORT.heightPt - 1) })
 const somePixels = fc.array(fc.noBias(anyPixel), { minLength: 40, maxLength: 40 })
 

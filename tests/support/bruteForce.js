@@ -4,6 +4,7 @@
 import * as fc from 'fast-check'
 import { createLocalFrame } from '../../utils/geo/LocalFrame'
 import { polygonCaster } from './casters'
+import { anyBetween } from './random'
 
 const RADIANS_PER_DEGREE = Math.PI / 180
 
@@ -47,11 +48,6 @@ export function bruteForceShade(casters, center) {
 }
 
 export const TOWN_CENTER = { lat: 48.85, lon: 2.35 }
-
-/** An even spread, since fast-check's liking for round numbers would put points exactly on edges. */
-export function anyBetween(min, max) {
-  return fc.noBias(fc.nat(1e9)).map((whole) => min + ((max - min) * whole) / 1e9)
-}
 
 /** A star-shaped building, perhaps round a courtyard, or a tree. */
 function starCaster({ eastM, northM, turnRad, radiiM, kind, heightM }) {

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check'
 import { limitCamera } from '../../utils/camera/Limits'
+import { anyBetween } from './random'
 
 export const BERLIN = { lat: 52.52, lon: 13.4 }
 export const VIEWPORT = { widthPt: 390, heightPt: 666, focalLengthPt: 900 }
@@ -10,23 +11,19 @@ export function viewWith(fields) {
   return { camera, viewport: VIEWPORT }
 }
 
-/** Numbers spread evenly over a range. fast-check's doubles crowd round zero. */
-export const between = (min, max) =>
-  fc.integer({ min: 0, max: 1e6 }).map((step) => min + ((max - min) * step) / 1e6)
-
 export const anyCamera = fc
   .record({
-    lat: between(-75, 75),
-    lon: fc.oneof(between(-180, 180), fc.constantFrom(-180, 179.9999, 180)),
-    zoom: between(8, 20),
-    headingDeg: between(0, 360),
-    tiltDeg: between(0, 60),
+    lat: anyBetween(-75, 75),
+    lon: fc.oneof(anyBetween(-180, 180), fc.constantFrom(-180, 179.9999, 180)),
+    zoom: anyBetween(8, 20),
+    headingDeg: anyBetween(0, 360),
+    tiltDeg: anyBetween(0, 60),
   })
   .map(limitCamera)
 
 export const anyPosition = fc.record({
-  x: between(0, VIEWPORT.widthPt),
-  y: between(0, VIEWPORT.heightPt),
+  x: anyBetween(0, VIEWPORT.widthPt),
+  y: anyBetween(0, VIEWPORT.heightPt),
 })
 
 export const gapPt = (a, b) => Math.hypot(a.x - b.x, a.y - b.y)

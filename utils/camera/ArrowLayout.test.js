@@ -1,5 +1,6 @@
 import * as fc from 'fast-check'
-import { anyCamera, between, VIEWPORT } from '../../tests/support/cameras'
+import { anyCamera, VIEWPORT } from '../../tests/support/cameras'
+import { anyBetween } from '../../tests/support/random'
 import { layOutArrows } from './ArrowLayout'
 
 function tipOf(bearingDeg, angles) {
@@ -21,7 +22,7 @@ test('an arrow lies on the tilted ground: north-east flattens to 54.7° at a til
 })
 
 test('no two labels ever overlap', () => {
-  const anyArrow = fc.record({ bearingDeg: between(0, 360) })
+  const anyArrow = fc.record({ bearingDeg: anyBetween(0, 360) })
   const areApart = (a, b) => Math.abs(a.x - b.x) >= 60 || Math.abs(a.y - b.y) >= 20
   const apart = fc.property(fc.tuple(anyArrow, anyArrow, anyArrow), anyCamera, (arrows, camera) => {
     const [a, b, c] = layOutArrows(arrows, camera, VIEWPORT).map((arrow) => arrow.labelCenter)

@@ -4,19 +4,19 @@ import {
   anyPosition,
   applyMatrix,
   BERLIN,
-  between,
   gapPt,
   VIEWPORT,
   viewWith,
 } from '../../tests/support/cameras'
 import { screenPositionOf } from '../../tests/support/pinhole'
+import { anyBetween } from '../../tests/support/random'
 import { createLocalFrame } from '../geo/LocalFrame'
 import { groundMatrixOf, metresPerPointAt, viewRadiusMOf, visibleBoundsOf } from './Ground'
 import { toGround } from './Projection'
 
 test('a scene built 3 km away sits on the map within a quarter of a point', () => {
   const streetCamera = anyCamera.filter(({ zoom }) => zoom >= 17)
-  const anyShift = fc.record({ x: between(-3000, 3000), y: between(-3000, 3000) })
+  const anyShift = fc.record({ x: anyBetween(-3000, 3000), y: anyBetween(-3000, 3000) })
   const sits = fc.property(streetCamera, anyPosition, anyShift, (camera, position, shift) => {
     const frame = createLocalFrame(createLocalFrame(camera).toLatLon(shift))
     const local = frame.toLocal(toGround(camera, VIEWPORT, position))

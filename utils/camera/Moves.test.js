@@ -1,12 +1,6 @@
 import * as fc from 'fast-check'
-import {
-  anyCamera,
-  anyPosition,
-  between,
-  gapPt,
-  VIEWPORT,
-  viewWith,
-} from '../../tests/support/cameras'
+import { anyCamera, anyPosition, gapPt, VIEWPORT, viewWith } from '../../tests/support/cameras'
+import { anyBetween } from '../../tests/support/random'
 import { panBetween, turnAbout, zoomAbout } from './Moves'
 import { toGround, toScreen } from './Projection'
 
@@ -24,16 +18,21 @@ test('a pan carries the ground along with the finger', () => {
 })
 
 test('a zoom keeps the ground under the fingers, also at its limits', () => {
-  const keeps = fc.property(anyCamera, anyPosition, between(-1, 3), (camera, focus, levels) => {
+  const keeps = fc.property(anyCamera, anyPosition, anyBetween(-1, 3), (camera, focus, levels) => {
     expect(gapPt(positionAfter(zoomAbout, camera, focus, levels), focus)).toBeLessThan(0.01)
   })
   fc.assert(keeps, { seed: 4 })
 })
 
 test('a turn keeps the ground under the fingers', () => {
-  const keeps = fc.property(anyCamera, anyPosition, between(-90, 90), (camera, pivot, turnDeg) => {
-    expect(gapPt(positionAfter(turnAbout, camera, pivot, turnDeg), pivot)).toBeLessThan(0.01)
-  })
+  const keeps = fc.property(
+    anyCamera,
+    anyPosition,
+    anyBetween(-90, 90),
+    (camera, pivot, turnDeg) => {
+      expect(gapPt(positionAfter(turnAbout, camera, pivot, turnDeg), pivot)).toBeLessThan(0.01)
+    }
+  )
   fc.assert(keeps, { seed: 5 })
 })
 

@@ -1,13 +1,8 @@
 import * as fc from 'fast-check'
 import shadePoints from '../../tests/fixtures/reference/shade-points.json'
-import {
-  anyBetween,
-  anySun,
-  anyTown,
-  bruteForceShade,
-  TOWN_CENTER,
-} from '../../tests/support/bruteForce'
+import { anySun, anyTown, bruteForceShade, TOWN_CENTER } from '../../tests/support/bruteForce'
 import { boxCaster, boxCorners, polygonCaster, treeCaster } from '../../tests/support/casters'
+import { anyBetween } from '../../tests/support/random'
 import { REFERENCE_CENTER, referenceCasters } from '../../tests/support/referenceScene'
 import { sunSampleAt } from '../sun/SunSample'
 import { createBlockerLookup } from './PointShade'

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check'
-import { anyBetween } from '../../tests/support/bruteForce'
+import { anyBetween } from '../../tests/support/random'
 import { bboxContains } from '../geo/Bbox'
 import { createLocalFrame } from '../geo/LocalFrame'
 import { sceneExtentAround } from './SceneExtent'

@@ -1,6 +1,7 @@
 import * as fc from 'fast-check'
-import { anyBetween, anySun, anyTown, TOWN_CENTER } from '../../tests/support/bruteForce'
+import { anySun, anyTown, TOWN_CENTER } from '../../tests/support/bruteForce'
 import { boxCaster } from '../../tests/support/casters'
+import { anyBetween } from '../../tests/support/random'
 import { boundsAround } from '../geo/Bounds'
 import { ringContains } from '../geo/Rings'
 import { createBlockerLookup } from './PointShade'

@@ -1,12 +1,7 @@
 import * as fc from 'fast-check'
-import {
-  anyBetween,
-  anySun,
-  anyTown,
-  bruteForceShade,
-  TOWN_CENTER,
-} from '../../tests/support/bruteForce'
+import { anySun, anyTown, bruteForceShade, TOWN_CENTER } from '../../tests/support/bruteForce'
 import { boxCaster } from '../../tests/support/casters'
+import { anyBetween } from '../../tests/support/random'
 import { REFERENCE_CENTER, referenceCasters } from '../../tests/support/referenceScene'
 import { boundsAround } from '../geo/Bounds'
 import { runToEnd } from '../jobs/Slices'
