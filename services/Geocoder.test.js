@@ -74,6 +74,7 @@ describe('searching covered areas', () => {
     ['Friedrichstr. 100', 'Friedrichstraße 100 | Berlin Mitte, Germany'],
     ['Friedrich Str. 100', 'Friedrichstraße 100 | Berlin Mitte, Germany'],
     ['Spandauerstr.2', 'Spandauer Straße 2 | Berlin Mitte, Germany'],
+    ['Rathausstraße Nr. 5', 'Rathausstraße 5 | Berlin Mitte, Germany'],
     ['Rathausstraße5', 'Rathausstraße 5 | Berlin Mitte, Germany'],
     ['Franzoesische Strasse', 'Französische Straße | Berlin Mitte, Germany'],
     ['Unter den Linden 6 Apt 4B, D-10117 Berlin', 'Unter den Linden 6 | Berlin Mitte, Germany'],

@@ -44,6 +44,12 @@ test('another day’s hours come with their date', async () => {
   expect(screen.getByText(/^Hours of sun are for .*21 Jun 2027$/)).toBeOnTheScreen()
 })
 
+test('a place whose stored zone is unknown still shows its hours', async () => {
+  await renderWith([{ ...TERRACE, timeZone: 'Europe/Atlantis' }])
+  await press('Places')
+  expect(hoursButtons()).toEqual(['4.3 h of sun: report for Terrace'])
+})
+
 test('the hours show offline', async () => {
   await renderWith([TERRACE], { isOnline: false })
   await press('Places')

@@ -33,6 +33,7 @@ const RESPELLINGS = [
   [/\bst(e?) (?=[a-z])/g, 'saint$1 '],
   // The data has no flats.
   [/\b(apt|apartment|flat|suite|unit) \w{1,4}\b/g, ''],
+  [/\b(no|nr) (?=\d)/g, ''],
   // Rathausstraße5
   [/([a-z]{3})(\d)/g, '$1 $2'],
   // Friedrich Straße is one word, and Spandauerstraße is two.
