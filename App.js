@@ -16,7 +16,7 @@ import { LocationProvider } from './state/useLocation'
 import { PlacesProvider } from './state/usePlaces'
 import { SceneProvider } from './state/useScene'
 import { ServicesContext } from './state/useServices'
-import { LanguageProvider } from './state/useSettings'
+import { SettingsProvider } from './state/useSettings'
 import { SheetProvider } from './state/useSheet'
 import { SpotProvider } from './state/useSpot'
 import { StorageProvider } from './state/useStored'
@@ -59,14 +59,14 @@ export default function App({ services }) {
           {/* Only the navigation bar: the status bar belongs to expo-status-bar. */}
           <SystemBars style={{ navigationBar: 'light' }} />
           <StorageProvider>
-            <LanguageProvider>
+            <SettingsProvider>
               <NoticeHost />
               <CrashGuard>
                 <Subjects>
                   <Navigator />
                 </Subjects>
               </CrashGuard>
-            </LanguageProvider>
+            </SettingsProvider>
           </StorageProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>

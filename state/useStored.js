@@ -31,12 +31,6 @@ export function useStoredValue(name) {
   return useSyncExternalStore(store.subscribe, () => store.get(name))
 }
 
-/** One field of a record. A change to its other fields renders nothing. */
-export function useStoredField(name, field) {
-  const store = useStore()
-  return useSyncExternalStore(store.subscribe, () => store.get(name)[field])
-}
-
 /** `update(current => next)` resolves with whether it was saved, and tells the user why not. */
 export function useStoredUpdate(name) {
   const { t } = useTranslation('storage')

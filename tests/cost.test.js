@@ -1,4 +1,4 @@
-// What a launch, a scrub and a pan may cost: in files parsed, renders and Skia objects.
+// What using the app may cost, counted in files parsed, native calls, renders and Skia objects.
 
 import { Skia } from '@shopify/react-native-skia'
 import { screen } from '@testing-library/react-native'
@@ -17,7 +17,7 @@ import { boxCaster } from './support/casters'
 import { panMap } from './support/gestures'
 import { chooseLayers } from './support/heat'
 import { makePlaces } from './support/places'
-import { renderApp } from './support/renderApp'
+import { press, renderApp } from './support/renderApp'
 import { dragTimelineLeft } from './support/viewedTime'
 
 const MAST = boxCaster({ center: BERLIN, widthM: 6, depthM: 6, heightM: 200 })
@@ -57,6 +57,15 @@ test('a launch parses neither the gazetteer nor the tiles of another area', asyn
 
   const files = ['gazetteer', 'areas/berlin/names-0', 'areas/berlin/tile-0', 'areas/monaco/tile-0']
   expect(files.filter(isParsed)).toEqual(['areas/berlin/tile-0'])
+})
+
+test('opening a list does not ask the device for its language again', async () => {
+  const { device } = await renderApp({ casters: [], stored: { places: makePlaces(3) } })
+  const usePreferences = jest.spyOn(device, 'usePreferences')
+
+  await press('Places')
+
+  expect(usePreferences).not.toHaveBeenCalled()
 })
 
 test('not even the first scrub re-renders the map or its controls', async () => {
