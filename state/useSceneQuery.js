@@ -8,7 +8,7 @@ import { useServices } from './useServices'
 
 const SCENE_KEY = 'scene'
 
-// All who load casters share one cache, so that their writes take turns.
+// Every caller shares one cache, so that no two of them write to storage at once.
 const cachesByStorage = new WeakMap()
 
 function cacheIn(storage) {

@@ -1,6 +1,14 @@
 import { fireEvent, screen, within } from '@testing-library/react-native'
 import { panMap } from './support/gestures'
-import { chooseLayers, queryHeatMap, renderTown, ROOF, runPreview, tapGround } from './support/heat'
+import {
+  chooseLayers,
+  PRO,
+  queryHeatMap,
+  renderTown,
+  ROOF,
+  runPreview,
+  tapGround,
+} from './support/heat'
 import { buyPro, endSubscription, queryUpgradeSheet } from './support/plan'
 import { press, relaunch, settle } from './support/renderApp'
 import { readStored } from './support/stored'
@@ -114,8 +122,8 @@ describe('annual sunlight', () => {
     expect(screen.getByText('The map has moved')).toBeOnTheScreen()
   })
 
-  test('shows its progress in the Layers sheet, and can be cancelled there', async () => {
-    await renderTown({ owns: 'lifetime' })
+  test('can be cancelled beside its progress bar in the Layers sheet', async () => {
+    await renderTown(PRO)
     await press('Layers')
     fireEvent.press(screen.getByRole('radio', { name: 'Annual' }))
     const sheet = within(screen.getAllByLabelText('Layers').at(-1))
@@ -129,11 +137,15 @@ describe('annual sunlight', () => {
 })
 
 describe('a launch', () => {
-  test('brings the overlay back, and waits to be asked for a run', async () => {
-    const services = await renderTown({ owns: 'lifetime' })
+  test('brings the chosen overlay back', async () => {
+    const services = await renderTown(PRO)
     await chooseLayers('Hours of sun', 'Whole day')
     await relaunch(services)
     expect(screen.getByText('Mon 21 Jun · whole day')).toBeOnTheScreen()
+  })
+
+  test('waits to be asked for a run', async () => {
+    await renderTown({ ...PRO, stored: { viewState: { overlay: 'hours' } } })
     expect(queryHeatMap()).toBeNull()
 
     await press('Calculate')

@@ -8,7 +8,8 @@ import { TOWER } from './support/drawing'
 import { longPressMap } from './support/gestures'
 import { applyClasses, layOut } from './support/phoneLayout'
 import { readOverlay } from './support/pixels'
-import { press, renderApp, typeInto } from './support/renderApp'
+import { savePlace } from './support/places'
+import { press, pressInTurn, renderApp, typeInto } from './support/renderApp'
 import { climbToFloor, openReport, renderParis } from './support/report'
 
 const SMALL_PHONE = { width: 320, height: 568, textScale: 1.3 }
@@ -21,20 +22,10 @@ async function sizesOn(device) {
   return boxes.map(({ text, width, height }) => `${width}×${height} ${text.slice(0, 40)}`)
 }
 
-async function pressInTurn(...names) {
-  for (const name of names) await press(name)
-}
-
 async function chooseTwoTimes() {
   await press('Layers')
   await press('Hours of sun', 'radio')
   await press(/^Between/, 'radio')
-}
-
-async function savePlace() {
-  await longPressMap()
-  await typeInto('Name', 'Balcony')
-  await press('Save')
 }
 
 const WAYS_TO = {
@@ -46,7 +37,7 @@ const WAYS_TO = {
   'the layers sheet': chooseTwoTimes,
   'the report': () => openReport().then(() => climbToFloor(2)),
   'the sheet that saves a place': () => longPressMap(),
-  'the list of places': () => savePlace().then(() => press('Places')),
+  'the list of places': () => savePlace('Balcony').then(() => press('Places')),
   'a search': () => press('Search').then(() => typeInto('Search for a place', '48, 2')),
   'adding an area': () => pressInTurn('Settings', 'Areas', 'Add an area'),
 }
@@ -80,7 +71,7 @@ test('what lies on the ground is drawn in sRGB, which leaves a heat map’s hour
 
 test('the whole of a pin’s target has a background, without which Android taps the map', async () => {
   await openAsPro()
-  await savePlace()
+  await savePlace('Balcony')
   expect(screen.getByRole('button', { name: /Balcony/ })).toHaveStyle({
     backgroundColor: '#00000001',
   })
