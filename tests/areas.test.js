@@ -178,7 +178,7 @@ describe('adding a file', () => {
     const files = createFakeFiles()
     files.fillDiskAfter(1)
     await chooseFile(TOWN_FILE, { files })
-    expect(screen.getByRole('alert')).toHaveTextContent(/could not be saved.*Free some space/)
+    expect(screen.getByRole('alert')).toHaveTextContent(/couldn’t be saved.*Free some space/)
   })
 })
 
@@ -203,7 +203,7 @@ describe('an added area', () => {
     files.fillDiskAfter(0)
     await typeInto('Name', 'Home')
     await press('Save')
-    expect(screen.getByText('The name could not be saved')).toBeOnTheScreen()
+    expect(screen.getByText('The name couldn’t be saved')).toBeOnTheScreen()
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Home')
   })
 

@@ -21,8 +21,8 @@ export default {
     title: 'Edit area',
     deleteQuestion: 'Delete this area? To get it back you will need its file.',
     keep: 'Keep',
-    renameFailed: 'The name could not be saved',
-    deleteFailed: 'The area could not be deleted',
+    renameFailed: 'The name couldn’t be saved',
+    deleteFailed: 'The area couldn’t be deleted',
   },
   guide: {
     title: 'Get a file',
@@ -113,12 +113,12 @@ export default {
       remedy: 'Choose an OSM XML, Overpass JSON or GeoJSON file, saved as UTF-8 text.',
     },
     unreadable: {
-      cause: 'The file could not be opened',
+      cause: 'The file couldn’t be opened',
       remedy:
         'Check that it is on this phone, and is an .osm, .json or .geojson file. Then choose it again.',
     },
     notSaved: {
-      cause: 'The area could not be saved',
+      cause: 'The area couldn’t be saved',
       remedy:
         'Your phone may be full. Free some space and try again. Your other areas are unchanged.',
     },
