@@ -197,3 +197,11 @@ describe('keeping current', () => {
     expect(queryHeatMap()).not.toBeNull()
   })
 })
+
+test('the sun arc gives way to a heat map', async () => {
+  await renderTown(PRO)
+  await press('Sun arc')
+  expect(screen.getByText(/^Highest/)).toBeOnTheScreen()
+  await chooseLayers('Hours of sun')
+  expect(screen.queryByText(/^Highest/)).toBeNull()
+})

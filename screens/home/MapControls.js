@@ -10,13 +10,14 @@ import DaylightShortcut from '../time/DaylightShortcut'
 import SunArcPanel from '../time/SunArcPanel'
 import LocateButton from './LocateButton'
 
-/** What floats above the dock: the sun arc, the heat map's panel and two round buttons. */
+/** What floats above the dock: the sun arc or the heat map's panel, and the round buttons. */
 export default function MapControls() {
   const { t } = useTranslation('home')
   const [wantsArc, setWantsArc] = useState(false)
   const arcButton = useGatedButton('sunArc', () => setWantsArc(true))
-  const isArcOpen = wantsArc && !arcButton.isLocked
-  const isHeatOff = useHeatMap().status === 'off'
+  // The arc turns shadows, which a heat map hides. Together they would cover a small phone's map.
+  const offersArc = useHeatMap().status === 'off'
+  const isArcOpen = offersArc && wantsArc && !arcButton.isLocked
 
   return (
     <View pointerEvents='box-none' className='gap-2'>
@@ -26,8 +27,7 @@ export default function MapControls() {
           <DaylightShortcut />
           <HeatPanel />
         </View>
-        {/* Stacked, they leave the heat map's legend more width. */}
-        <View className={isHeatOff ? 'flex-row gap-2' : 'gap-2'}>
+        {offersArc && (
           <DiscButton
             label={t('sunArc')}
             surface={isArcOpen ? 'filled' : 'floating'}
@@ -37,8 +37,8 @@ export default function MapControls() {
           >
             <ArcIcon />
           </DiscButton>
-          <LocateButton />
-        </View>
+        )}
+        <LocateButton />
       </View>
     </View>
   )
