@@ -6,7 +6,8 @@ import { limitCamera, MIN_ZOOM, STREET_ZOOM } from './Limits'
 export const VIEW_MODES = ['2d', '3d', 'satellite']
 
 // Europe and Africa, which has most of the bundled areas in sight.
-const WORLD_VIEW = { lat: 35, lon: 12, zoom: MIN_ZOOM + 1 }
+// Among the bundled areas, so that their pins are clear of the readouts.
+const WORLD_VIEW = { lat: 50, lon: 10, zoom: MIN_ZOOM + 1 }
 // A steeper view holds many more buildings, and each of them is redrawn in every frame of a pan.
 const TILT_3D_DEG = 45
 // Farther out a street is a few points wide, and there are too many buildings to draw in a frame.
