@@ -9,7 +9,7 @@ import { longPressMap } from './support/gestures'
 import { applyClasses, layOut } from './support/phoneLayout'
 import { readOverlay } from './support/pixels'
 import { savePlace } from './support/places'
-import { press, pressInTurn, renderApp, typeInto } from './support/renderApp'
+import { press, pressInTurn, renderApp, settle, typeInto } from './support/renderApp'
 import { climbToFloor, openReport, renderParis } from './support/report'
 
 const SMALL_PHONE = { width: 320, height: 568, textScale: 1.3 }
@@ -95,10 +95,18 @@ describe('under the open report', () => {
     return boxes.findLast(({ text }) => pattern.test(text))
   }
 
+  /** The map slides by the real clock, which fake timers can outrun. */
+  async function waitForSlide() {
+    const { top } = await boxOf(LOGO)
+    await settle()
+    if ((await boxOf(LOGO)).top !== top) await waitForSlide()
+  }
+
   beforeEach(async () => {
     useSafeAreaFrame.mockReturnValue(PHONE)
     await renderApp({ at: BERLIN, now: '2027-06-21T00:30:00+02:00' })
     await openReport()
+    await waitForSlide()
   })
 
   test.each([
