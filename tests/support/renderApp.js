@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import { randomUUID } from 'node:crypto'
+import { performance as realPerformance } from 'node:perf_hooks'
 import App from '../../App'
 import { createFakeBilling } from '../../dev/billing.fake'
 import { createFakeCasterSource } from '../../dev/casterSource.fake'
@@ -27,6 +28,7 @@ const LONGEST_FLIGHT_MS = 3000
 const DEVICE_PREFERENCES = { languageTags: ['en-GB'], units: 'metric', uses24HourClock: true }
 
 const measuredViews = new WeakSet()
+let settledMs = 0
 
 /** Jest lays nothing out, so each new view that asks for its size is given one. */
 function measureNewViews() {
@@ -39,14 +41,19 @@ function measureNewViews() {
   }
 }
 
-/** `performance.now()` stays real, so that long jobs still run in slices. */
+/**
+ * `performance.now()` counts real time, so that long jobs still run in slices. It also counts the
+ * time that `settle` lets pass, so that animations end however fast the machine is.
+ */
 export function startFakeTimers() {
   jest.useFakeTimers({ doNotFake: ['performance', 'nextTick'] })
+  performance.now = () => realPerformance.now() + settledMs
 }
 
 /** Lets the app run for a while on Jest's fake timers. */
 export async function settle(durationMs = 1000) {
   for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += FRAME_MS) {
+    settledMs += FRAME_MS
     await act(() => jest.advanceTimersByTimeAsync(FRAME_MS))
     measureNewViews()
   }
