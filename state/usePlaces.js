@@ -46,6 +46,7 @@ export function PlacesProvider({ children }) {
       places,
       save: (fields) => putBack({ ...fields, createdAt: new Date(clock.now()).toISOString() }),
       rename: (id, name) => update((list) => withChanges(list, [{ id, name }])),
+      keepFloor: (id, floor) => update((list) => withChanges(list, [{ id, floor }])),
       remove: (id) => update((list) => withoutPlace(list, id)),
       putBack,
     }
@@ -54,7 +55,7 @@ export function PlacesProvider({ children }) {
 }
 
 /**
- * The saved `places`, oldest first. `save(fields)`, `rename(id, name)`, `remove(id)` and
- * `putBack(place)` each resolve with whether the change was stored.
+ * The saved `places`, oldest first. `save(fields)`, `rename(id, name)`, `keepFloor(id, floor)`,
+ * `remove(id)` and `putBack(place)` each resolve with whether the change was stored.
  */
 export const usePlaces = () => useContext(PlacesContext)

@@ -19,11 +19,18 @@ export function useIsReportOpen() {
   return useSheetStack().some(({ name, isClosing }) => name === 'report' && !isClosing)
 }
 
-/** State that holds only for the point at which it was set. Elsewhere it is null. */
+/** The floor if the plan allows it, or else null, which stands for the ground or the roof. */
+export function useAllowedFloor(floor = null) {
+  const { allows } = useEntitlement()
+  return floor === 0 || allows('spotHeight') ? floor : null
+}
+
+/** State that holds only for the point that it was set for. Elsewhere it is null. */
 function useStateAt(point) {
   const [held, setHeld] = useState(null)
   const isHere = held !== null && distanceBetweenM(held.point, point) < SAME_POINT_M
-  return [isHere ? held.value : null, (value) => setHeld({ point, value })]
+  const setValue = (value, forPoint = point) => setHeld({ point: forPoint, value })
+  return [isHere ? held.value : null, setValue]
 }
 
 /** Zooming out loads a wider scene. Meanwhile the last one still answers for the same centre. */
@@ -38,17 +45,13 @@ export function SpotProvider({ children }) {
   const { point, dayStart, dayEnd } = useViewedDay()
   const scene = useSceneAt(point)
   const { isDrawing } = useDrawing()
-  const { allows } = useEntitlement()
   const isReportOpen = useIsReportOpen()
   const [chosenFloor, setFloor] = useStateAt(point)
   const [highlightedId, highlight] = useStateAt(point)
 
-  const floor = chosenFloor === 0 || allows('spotHeight') ? chosenFloor : null
+  const floor = useAllowedFloor(chosenFloor)
   const surfaceSpot = useMemo(() => scene && createSpot(scene, point), [scene, point])
-  const spot = useMemo(
-    () => (surfaceSpot && floor !== null ? moveToFloor(surfaceSpot, floor) : surfaceSpot),
-    [surfaceSpot, floor]
-  )
+  const spot = useMemo(() => surfaceSpot && moveToFloor(surfaceSpot, floor), [surfaceSpot, floor])
 
   // Dragging a corner changes the scene on every frame, which leaves no time to trace a whole day.
   const hasDay = spot !== null && spot.coverage !== 'none' && (!isDrawing || isReportOpen)
@@ -60,14 +63,24 @@ export function SpotProvider({ children }) {
   const blockers = useMemo(() => (day ? mainBlockersOf(spot, day) : []), [spot, day])
   const highlighted = blockers.find(({ caster }) => caster.id === highlightedId) ?? blockers[0]
 
-  const value = { surfaceSpot, spot, sunPath, day, blockers, highlighted, setFloor, highlight }
+  const value = {
+    surfaceSpot,
+    spot,
+    sunPath,
+    day,
+    blockers,
+    highlighted,
+    floor,
+    setFloor,
+    highlight,
+  }
   return <SpotContext value={value}>{children}</SpotContext>
 }
 
 /**
  * The map's centre, as the badge, the strip and the report all show it. Scrubbing within a day
  * changes nothing here.
- * - `surfaceSpot` is on the ground or a roof, and `spot` on the floor given to `setFloor`, if any.
+ * - `surfaceSpot` is on the ground or a roof, and `spot` on the `floor` given to `setFloor`, if any.
  *   Both are null while their buildings load.
  * - `sunPath` and `day` are the viewed day's. They are null also where there is no data.
  * - `highlighted` is the first of `blockers`, or the one whose caster's id was given to `highlight`.

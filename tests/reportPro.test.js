@@ -64,6 +64,41 @@ describe('a floor', () => {
   })
 })
 
+describe('a place saved on a floor', () => {
+  const ON_FLOOR_3 = '4.3 h at 10 m: report for Flat'
+  let services
+
+  beforeEach(async () => {
+    services = await reportOnFloor(3)
+    await press('Save this spot')
+    await typeInto('Name', 'Flat')
+    await pressInTurn('Save', 'Close')
+    await panMap({ x: 40 })
+    await press('Places')
+  })
+
+  test('lists the hours of that floor', () => {
+    expect(screen.getByRole('button', { name: ON_FLOOR_3 })).toBeOnTheScreen()
+  })
+
+  test('opens its report on that floor', async () => {
+    await press(ON_FLOOR_3)
+    expect(getTotal()).toHaveTextContent('4.3 h')
+  })
+
+  test('can be given another height in its report', async () => {
+    await press(ON_FLOOR_3)
+    await press('Ground', 'radio')
+    await press('Keep this height for this place')
+    expect(await readStored(services.storage, 'places')).toMatchObject([{ floor: 0 }])
+  })
+
+  test('lists the ground’s hours once Pro has ended', async () => {
+    await endSubscription(services)
+    expect(screen.getByRole('button', { name: '0.0 h of sun: report for Flat' })).toBeOnTheScreen()
+  })
+})
+
 describe('a floor inside a building', () => {
   const casters = [houseOverTheSpot({ eastM: 20, northM: 0, widthM: 70, depthM: 60 })]
 

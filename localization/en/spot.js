@@ -90,10 +90,12 @@ export default {
   },
   limits: 'For a clear sky, flat ground and flat roofs. Trees count as in full leaf all year.',
   savePlace: 'Save this spot',
+  keepFloor: 'Keep this height for this place',
   placeHours: {
     date: 'Hours of sun are for {{date}}',
     ground: 'of sun',
     roof: 'on the roof',
+    floor: 'at {{height}}',
     label: '{{hours}} {{where}}: report for {{name}}',
   },
   facing: {

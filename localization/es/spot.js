@@ -91,10 +91,12 @@ export default {
   limits:
     'Con cielo despejado, suelo llano y tejados planos. Los árboles conservan las hojas todo el año.',
   savePlace: 'Guardar este punto',
+  keepFloor: 'Guardar esta altura para este lugar',
   placeHours: {
     date: 'Horas de sol del {{date}}',
     ground: 'de sol',
     roof: 'en el tejado',
+    floor: 'a {{height}}',
     label: '{{hours}} {{where}}: informe de {{name}}',
   },
   facing: {

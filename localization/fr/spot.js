@@ -91,10 +91,12 @@ export default {
   limits:
     'Par ciel clair, sur sol plat et avec des toits plats. Les arbres gardent leurs feuilles toute l’année.',
   savePlace: 'Enregistrer ce point',
+  keepFloor: 'Garder cette hauteur pour ce lieu',
   placeHours: {
     date: 'Heures de soleil du {{date}}',
     ground: 'de soleil',
     roof: 'sur le toit',
+    floor: 'à {{height}}',
     label: '{{hours}} {{where}} : bilan de « {{name}} »',
   },
   facing: {

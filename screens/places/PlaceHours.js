@@ -13,14 +13,14 @@ export default function PlaceHours({ place }) {
   const sun = usePlaceHours(place)
   if (!sun) return null
 
-  const { name, lat, lon } = place
+  const { id, name, lat, lon } = place
   const hours = format.hours(sun.hours)
-  const where = t(`placeHours.${sun.level}`)
+  const where = t(`placeHours.${sun.level}`, { height: format.length(sun.aboveGroundM ?? 0) })
   return (
     <Tappable
       aria-label={t('placeHours.label', { hours, where, name })}
       className='min-h-11 min-w-16 items-center justify-center rounded-xl bg-sunTint px-2'
-      onPress={() => openSheet('report', { point: { lat, lon }, name })}
+      onPress={() => openSheet('report', { point: { lat, lon }, placeId: id })}
     >
       <Typography variant='strong' tone='sun' isCompact>
         {hours}

@@ -9,7 +9,7 @@ import { layOutPins } from '../../utils/places/PinLayout'
 import GroundMarker from '../map/GroundMarker'
 
 /** A tap opens the place's report, but while drawing it sets a corner. */
-const Pin = memo(function Pin({ place: { name, lat, lon }, isNamed }) {
+const Pin = memo(function Pin({ place: { id, name, lat, lon }, isNamed }) {
   const { isDrawing } = useDrawing()
   const { openSheet } = useSheet()
   return (
@@ -18,7 +18,7 @@ const Pin = memo(function Pin({ place: { name, lat, lon }, isNamed }) {
         <PlacePin
           name={name}
           isNamed={isNamed}
-          onPress={() => openSheet('report', { point: { lat, lon }, name })}
+          onPress={() => openSheet('report', { point: { lat, lon }, placeId: id })}
         />
       </View>
     </GroundMarker>

@@ -7,16 +7,18 @@ import EmptyState from '../../components/controls/EmptyState'
 import Remark from '../../components/spot/Remark'
 import { colors } from '../../components/theme'
 import { useCamera, useCameraActions } from '../../state/useCamera'
+import { usePlaces } from '../../state/usePlaces'
 import { useScene } from '../../state/useScene'
 import { useSheet } from '../../state/useSheet'
 import { useSpot } from '../../state/useSpot'
-import { useViewedDay } from '../../state/useViewedTime'
 import { STREET_ZOOM } from '../../utils/camera/Limits'
 import BlockerList from '../report/BlockerList'
 import { GoldenHours, SunnySpells } from '../report/DaySpells'
 import DaySummary from '../report/DaySummary'
 import EstimateRange from '../report/EstimateRange'
+import KeepFloorButton from '../report/KeepFloorButton'
 import LevelChoice from '../report/LevelChoice'
+import SaveSpotButton from '../report/SaveSpotButton'
 import WallNote from '../report/WallNote'
 import YearSection from '../report/YearSection'
 import Sheet from './Sheet'
@@ -58,28 +60,29 @@ function NoReport() {
 }
 
 /** When a point gets sun. The report is always of the map's centre, so it first moves the map there. */
-export default function ReportSheet({ point, name }) {
+export default function ReportSheet({ point, placeId }) {
   const { t } = useTranslation('spot')
   const navigation = useNavigation()
-  const { openSheet } = useSheet()
   const { camera } = useCamera()
   const { flyTo } = useCameraActions()
-  const { point: center } = useViewedDay()
-  const { spot, day } = useSpot()
+  const { spot, day, setFloor } = useSpot()
+  const place = usePlaces().places.find(({ id }) => id === placeId)
 
   const centerOnPoint = useEffectEvent(() => {
     navigation.dispatch(StackActions.popTo('Map'))
     const isCentered = camera.lat === point.lat && camera.lon === point.lon
     if (!isCentered) flyTo({ ...point, zoom: Math.max(camera.zoom, STREET_ZOOM) })
+    if (place) setFloor(place.floor, point)
   })
   useLayoutEffect(() => centerOnPoint(), [])
 
   return (
-    <Sheet icon='sunny-outline' title={name ?? t('title')} showsMap isLow>
+    <Sheet icon='sunny-outline' title={place?.name ?? t('title')} showsMap isLow>
       {day ? (
         <>
           <LevelChoice />
           <DaySummary />
+          {place && <KeepFloorButton place={place} />}
           {spot.wall && <WallNote />}
           {spot.coverage === 'drawings' && (
             <Remark icon='pencil-outline' tone='sun'>
@@ -96,15 +99,7 @@ export default function ReportSheet({ point, name }) {
       ) : (
         <NoReport />
       )}
-      {!name && (
-        <Button
-          kind='secondary'
-          icon='bookmark-outline'
-          label={t('savePlace')}
-          // Not `point`: a map that was still gliding has taken the report along since.
-          onPress={() => openSheet('savePlace', { point: center })}
-        />
-      )}
+      {!place && <SaveSpotButton />}
     </Sheet>
   )
 }

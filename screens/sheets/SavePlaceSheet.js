@@ -15,8 +15,8 @@ import { tidyName } from '../../utils/places/Names'
 import { withoutPlace } from '../../utils/places/PlaceList'
 import Sheet from './Sheet'
 
-/** Names and saves a long-pressed point. Saving never waits for the address. */
-export default function SavePlaceSheet({ point }) {
+/** Names and saves a point, with its floor if it comes from a report. Saving never waits for the address. */
+export default function SavePlaceSheet({ point, floor }) {
   const { t } = useTranslation('places')
   const { device } = useServices()
   const { places, save } = usePlaces()
@@ -30,7 +30,15 @@ export default function SavePlaceSheet({ point }) {
   const [id] = useState(() => device.newId())
 
   async function store(name) {
-    const isSaved = await save({ id, name, lat: point.lat, lon: point.lon, address, timeZone })
+    const isSaved = await save({
+      id,
+      name,
+      lat: point.lat,
+      lon: point.lon,
+      address,
+      timeZone,
+      floor,
+    })
     if (!isSaved) return
     closeSheet()
     // This also replaces an offer to undo a deletion, which could now pass the free limit.

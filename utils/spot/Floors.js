@@ -18,9 +18,10 @@ export function topFloorAt({ surface }) {
 
 /**
  * A spot on the ground or a roof, moved to a floor. Inside a building that is on its nearest outside
- * `wall`; elsewhere `wall` is null and the spot moves straight up.
+ * `wall`; elsewhere `wall` is null and the spot moves straight up. A null floor leaves it as it is.
  */
 export function moveToFloor(spot, wantedFloor) {
+  if (wantedFloor === null) return spot
   const { scene, point, surface } = spot
   const floor = Math.min(wantedFloor, topFloorAt(spot))
   const aboveGroundM = floorHeightM(floor)

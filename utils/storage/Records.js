@@ -17,6 +17,7 @@ const Place = v.looseObject({
   address: v.nullable(v.string()),
   timeZone: v.nullable(v.string()),
   createdAt: IsoInstant,
+  floor: v.nullish(v.pipe(v.number(), v.integer(), v.minValue(0))),
 })
 
 const Structure = v.looseObject({
