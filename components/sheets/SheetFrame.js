@@ -9,6 +9,8 @@ import IconDisc from '../controls/IconDisc'
 import Typography from '../controls/Typography'
 import { useScrollOnGrowth } from './useScrollOnGrowth'
 
+/** How much of the screen below the status bar a sheet takes at most, when it `isLow`. */
+export const LOW_SHEET_SHARE = 0.6
 const SLIDE_MS = 220
 // The library reads a duration of 0 as "use the default".
 const INSTANT_MS = 1
@@ -80,8 +82,11 @@ export default function SheetFrame({
           role='dialog'
           aria-label={title}
           onAccessibilityEscape={onDismiss}
-          style={{ paddingBottom: insets.bottom }}
-          className={`shrink rounded-t-[20px] border-thin border-hairline bg-card ${isLow ? 'max-h-[60%]' : ''}`}
+          style={{
+            paddingBottom: insets.bottom,
+            maxHeight: isLow ? `${LOW_SHEET_SHARE * 100}%` : '100%',
+          }}
+          className='shrink rounded-t-[20px] border-thin border-hairline bg-card'
         >
           <View className='flex-row items-center gap-3 border-b border-separator py-1.5 pl-4 pr-1.5'>
             <IconDisc name={icon} tone='accent' />

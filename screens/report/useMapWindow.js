@@ -1,8 +1,8 @@
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context'
+import { LOW_SHEET_SHARE } from '../../components/sheets/SheetFrame'
 import { useCamera, useCameraActions } from '../../state/useCamera'
 
-// What the report's sheet leaves of the screen below the status bar.
-const UNCOVERED_SHARE = 0.4
+const UNCOVERED_SHARE = 1 - LOW_SHEET_SHARE
 const BADGE_ROW_PT = 52
 // Closer than this, a building fills the window and its street is lost.
 const MIN_SHOWN_RADIUS_M = 45

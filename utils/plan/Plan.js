@@ -1,5 +1,6 @@
 // What a plan allows. Every gate in the app asks here.
 
+// The Terms and the Upgrade sheet spell this out in words.
 export const FREE_PLACE_LIMIT = 3
 
 const never = () => false
