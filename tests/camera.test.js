@@ -29,6 +29,11 @@ describe('the camera', () => {
     expect((await shownCamera()).zoom).toBe(3)
   })
 
+  test('leaves the arrows unlabelled on the world view, among the area pins', async () => {
+    await renderBerlin({ at: 'denied' })
+    expect(screen.queryByText('Sunrise')).toBeNull()
+  })
+
   test('comes back after a relaunch as the fingers left it', async () => {
     const services = await renderBerlin()
     await panMap({ x: 80, y: -40 })

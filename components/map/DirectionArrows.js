@@ -75,7 +75,7 @@ const Crosshair = memo(function Crosshair() {
 })
 
 /** The crosshair in the middle of its parent, with arrows from `layOutArrows` and their labels. */
-export default function DirectionArrows({ arrows }) {
+export default function DirectionArrows({ arrows, hasLabels }) {
   return (
     <View pointerEvents='none' className='absolute inset-0 items-center justify-center'>
       <Svg
@@ -88,9 +88,10 @@ export default function DirectionArrows({ arrows }) {
         ))}
         <Crosshair />
       </Svg>
-      {arrows.map(({ kind, direction, labelCenter }) => (
-        <ArrowLabel key={kind} kind={kind} direction={direction} {...labelCenter} />
-      ))}
+      {hasLabels &&
+        arrows.map(({ kind, direction, labelCenter }) => (
+          <ArrowLabel key={kind} kind={kind} direction={direction} {...labelCenter} />
+        ))}
     </View>
   )
 }

@@ -10,6 +10,9 @@ import { layOutArrows } from '../../utils/camera/ArrowLayout'
 import { isSunUp } from '../../utils/shadow/ShadowRule'
 import { sunSampleAt } from '../../utils/sun/SunSample'
 
+// Further out, a continent's area pins crowd round the centre, and their names need the room.
+const MIN_LABEL_ZOOM = 5
+
 /** An arrow for the day's sunrise and its sunset, as far as it has them. */
 function horizonArrowsOf(daylight, point) {
   return ['sunrise', 'sunset']
@@ -37,5 +40,10 @@ export default function CenterArrows() {
     direction: format.compass(arrow.bearingDeg),
   }))
 
-  return <DirectionArrows arrows={layOutArrows(arrows, { headingDeg, tiltDeg }, viewport)} />
+  return (
+    <DirectionArrows
+      arrows={layOutArrows(arrows, { headingDeg, tiltDeg }, viewport)}
+      hasLabels={camera.zoom >= MIN_LABEL_ZOOM}
+    />
+  )
 }
