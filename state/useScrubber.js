@@ -84,6 +84,7 @@ export function useScrubber(instant, onScrub) {
   const position = useSharedValue(instant)
   const isHeld = useSharedValue(false)
   const [isScrubbing, setIsScrubbing] = useState(false)
+  const [hasScrubbed, setHasScrubbed] = useState(false)
   // Reports that were on their way when a scrub was interrupted must not undo the interruption.
   const isInterrupted = useRef(false)
 
@@ -98,6 +99,7 @@ export function useScrubber(instant, onScrub) {
   const onHold = useCallback(() => {
     isInterrupted.current = false
     setIsScrubbing(true)
+    setHasScrubbed(true)
     activity.begin()
   }, [activity])
 
@@ -120,5 +122,5 @@ export function useScrubber(instant, onScrub) {
     scheduleOnUI(scrubber.brake)
   }, [scrubber])
 
-  return { scrubber, interrupt }
+  return { scrubber, hasScrubbed, interrupt }
 }

@@ -1,7 +1,7 @@
 import { useCallback, useEffect } from 'react'
 import { useSheetStack } from './useSheet'
 import { useStore, useStoredValue } from './useStored'
-import { useIsLive } from './useViewedTime'
+import { useHasScrubbed } from './useViewedTime'
 
 const TIPS = ['timeline', 'longPress', 'report']
 
@@ -9,7 +9,7 @@ const TIPS = ['timeline', 'longPress', 'report']
 export function useTip() {
   const store = useStore()
   const { seenTips = [] } = useStoredValue('settings')
-  const isLive = useIsLive()
+  const hasScrubbed = useHasScrubbed()
   const openSheets = useSheetStack().map((sheet) => sheet.name)
 
   const markSeen = useCallback(
@@ -22,7 +22,7 @@ export function useTip() {
   )
 
   const isFollowed = {
-    timeline: !isLive,
+    timeline: hasScrubbed,
     longPress: openSheets.includes('savePlace'),
     report: openSheets.includes('report'),
   }

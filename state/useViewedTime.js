@@ -13,6 +13,7 @@ import { useViewState } from './useViewState'
 
 const TimeContext = createContext(null)
 const IsLiveContext = createContext(true)
+const HasScrubbedContext = createContext(false)
 const DayContext = createContext(null)
 const ActionsContext = createContext(null)
 
@@ -46,8 +47,7 @@ function useChosenInstant(onlyDay, timeZone) {
   return [chosen, choose]
 }
 
-function useActions(instant, choose) {
-  const { scrubber, interrupt } = useScrubber(instant, choose)
+function useActions(scrubber, interrupt, choose) {
   return useMemo(
     () => ({
       scrubber,
@@ -76,7 +76,8 @@ export function ViewedTimeProvider({ children }) {
   const [chosen, choose] = useChosenInstant(onlyDay, timeZone)
   const instant = chosen ?? now
   const time = useMemo(() => ({ instant, now }), [instant, now])
-  const actions = useActions(instant, choose)
+  const { scrubber, hasScrubbed, interrupt } = useScrubber(instant, choose)
+  const actions = useActions(scrubber, interrupt, choose)
 
   const viewedDay = useLocalDay(instant, timeZone)
   const day = useMemo(
@@ -96,7 +97,9 @@ export function ViewedTimeProvider({ children }) {
     <ActionsContext value={actions}>
       <DayContext value={day}>
         <IsLiveContext value={chosen === null}>
-          <TimeContext value={time}>{children}</TimeContext>
+          <HasScrubbedContext value={hasScrubbed}>
+            <TimeContext value={time}>{children}</TimeContext>
+          </HasScrubbedContext>
         </IsLiveContext>
       </DayContext>
     </ActionsContext>
@@ -108,6 +111,9 @@ export const useViewedTime = () => useContext(TimeContext)
 
 /** Whether the map follows the clock. */
 export const useIsLive = () => useContext(IsLiveContext)
+
+/** Whether a finger has moved the time since launch. */
+export const useHasScrubbed = () => useContext(HasScrubbedContext)
 
 /**
  * `{dayStart, dayEnd, point, timeZone, isZoneApproximate, daylight, isToday, onlyDay}` for the map's

@@ -127,6 +127,12 @@ describe('at night', () => {
     expect(screen.getByText('13:08')).toBeOnTheScreen()
   })
 
+  test('the timeline’s tip is still there once it is daylight', async () => {
+    await renderApp({ now: '2027-06-21T23:30:00+02:00', casters: TEST_AREA })
+    await press('See today’s daylight')
+    expect(screen.getByText(TIMELINE_TIP)).toBeOnTheScreen()
+  })
+
   test('a polar night offers no daylight', async () => {
     await renderApp({ now: '2027-12-21T20:00:00+01:00', at: TROMSO })
     expect(screen.queryByRole('button', { name: 'See today’s daylight' })).toBeNull()
