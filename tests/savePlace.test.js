@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native'
+import { AccessibilityInfo } from 'react-native'
 import { createFakeGeocoder } from '../dev/geocoder.fake'
 import { longPressMap } from './support/gestures'
 import { LYON, makePlaces, savePlace, storedNames, storedPlaces } from './support/places'
@@ -41,6 +42,13 @@ describe('the Save Place sheet', () => {
     await savePlace(name)
     expect(screen.getByText(message)).toBeOnTheScreen()
     expect(await storedPlaces(services)).toEqual([])
+  })
+
+  test('reads a field’s error out to a screen reader', async () => {
+    await renderLyon()
+    AccessibilityInfo.announceForAccessibility.mockClear()
+    await savePlace('')
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Enter a name')
   })
 
   test('stores one place for a double tap on Save', async () => {

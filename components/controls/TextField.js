@@ -1,5 +1,6 @@
+import { useEffect } from 'react'
 import { useController } from 'react-hook-form'
-import { TextInput, View } from 'react-native'
+import { AccessibilityInfo, TextInput, View } from 'react-native'
 import { colors } from '../theme'
 import Typography, { MAX_COMPACT_TEXT_SCALE, MAX_TEXT_SCALE } from './Typography'
 
@@ -21,7 +22,13 @@ export default function TextField({
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name, rules })
-  const note = error?.message ?? hint
+  const errorMessage = error?.message
+  const note = errorMessage ?? hint
+
+  // A live region would do on Android, but iOS has none.
+  useEffect(() => {
+    if (errorMessage) AccessibilityInfo.announceForAccessibility(errorMessage)
+  }, [errorMessage])
 
   return (
     <View className='gap-1'>
@@ -49,7 +56,7 @@ export default function TextField({
         )}
       </View>
       {Boolean(note) && !isCompact && (
-        <Typography variant='body' tone={error ? 'error' : 'muted'} aria-live='polite'>
+        <Typography variant='body' tone={error ? 'error' : 'muted'}>
           {note}
         </Typography>
       )}

@@ -32,7 +32,7 @@ export default function StructureForm({ control }) {
           />
         </View>
       </View>
-      <Typography variant='caption' tone={error ? 'error' : 'muted'} aria-live='polite' isCompact>
+      <Typography variant='caption' tone={error ? 'error' : 'muted'} isCompact>
         {error?.message ?? t('height.range', { max })}
       </Typography>
     </View>
